@@ -1,0 +1,41 @@
+import type { Link } from './chains'
+import type { ScriptIndex } from './script-index'
+
+/** Which characters of the script heard speech has lined up with. */
+export class Coverage {
+  private readonly credit: Float32Array
+  private furthest = 0
+
+  constructor(private readonly index: ScriptIndex) {
+    this.credit = new Float32Array(index.units.length)
+  }
+
+  /** Credits a match, and as much of the gap before it as was spoken but misheard. */
+  add({ match, previous, inStep, heardCount }: Link): void {
+    if (!match || !previous) return
+    const passed = match.from - previous.position
+    if (passed < 0) this.clearFrom(match.to)
+    if (passed > 0 && inStep) {
+      const unmatched = heardCount - match.length - previous.heardCount
+      this.credit.fill(Math.min(1, unmatched / passed), previous.position, match.from)
+    }
+    this.credit.fill(1, match.from, match.to)
+    this.furthest = Math.max(this.furthest, match.to)
+  }
+
+  clearFrom(position: number): void {
+    this.credit.fill(0, position, this.furthest)
+    this.furthest = Math.min(this.furthest, position)
+  }
+
+  /** The credited share of a sentence's characters. */
+  shareOf(sentenceIndex: number): number {
+    const { sizeBefore, script } = this.index
+    const { from, to } = script.sentences[sentenceIndex]
+    let credited = 0
+    for (let at = from; at < Math.min(to, this.furthest); at++) {
+      credited += this.credit[at] * (sizeBefore[at + 1] - sizeBefore[at])
+    }
+    return credited / (sizeBefore[to] - sizeBefore[from])
+  }
+}

@@ -1,0 +1,127 @@
+import { Aligner } from './aligner'
+import { oddsAtOrPast, type Link } from './chains'
+import { Coverage } from './coverage'
+import { Mishearings, type Suggestion } from './mishearings'
+import type { ScriptIndex } from './script-index'
+import { TermHelp } from './term-help'
+import { TUNING } from './tuning'
+import type { TermInput } from '@/lib/model'
+
+const MIN_MATCH = 4
+const MIN_MATCH_WITH_TERM = 3
+/** A reader this few tokens short of a position is as good as there. */
+const LEEWAY = 3
+const KEPT_LINKS = 64
+
+/** Tells where in the script the reader was last heard. Positions count tokens. */
+export class Follower {
+  readonly coverage: Coverage
+  private readonly aligner: Aligner
+  private readonly mishearings: Mishearings
+  private readonly credited = new WeakSet<Link>()
+  private asWritten = new Set<number>()
+  private termHelp: TermHelp
+  private best: Link | null = null
+
+  constructor(
+    private readonly index: ScriptIndex,
+    terms: readonly TermInput[]
+  ) {
+    this.aligner = new Aligner(index)
+    this.coverage = new Coverage(index)
+    this.mishearings = new Mishearings(index)
+    this.termHelp = new TermHelp(index, terms)
+  }
+
+  get hints(): string[] {
+    return this.termHelp.hints
+  }
+
+  setTerms(terms: readonly TermInput[]): void {
+    this.termHelp = new TermHelp(this.index, terms)
+  }
+
+  /** Takes the utterance so far. Returns the reader's position, or null when it is in doubt. */
+  hear(text: string, cursor: number): number | null {
+    const links = this.aligner.align(text, this.termHelp.corrections, cursor)
+    this.best = links[0]
+    const link = links.find((candidate) => this.isSure(candidate, links, cursor))
+    if (!link) return null
+    this.credit(link)
+    return link.position
+  }
+
+  /** Takes speech that must not move the cursor, now or when the recogniser sends it again. */
+  overhear(text: string, cursor: number): void {
+    this.aligner.overhear(text, cursor)
+    this.best = null
+  }
+
+  /** Ends the utterance, and returns it with the corrections applied. */
+  closeUtterance(): string {
+    const { text, tokens } = this.aligner.transcript
+    const wording = this.termHelp.correct(text, tokens, this.asWritten)
+    this.mishearings.collect(this.best, this.aligner)
+    this.aligner.close()
+    this.asWritten = new Set()
+    forgetOldLinks(this.best)
+    return wording
+  }
+
+  /** The reader has been put at this position; nothing heard so far may move them from it. */
+  restartAt(position: number): void {
+    this.mishearings.collect(this.best, this.aligner)
+    this.aligner.reset(position)
+    this.coverage.clearFrom(position)
+    this.best = null
+  }
+
+  suggestions(): Suggestion[] {
+    return this.mishearings.suggest()
+  }
+
+  private isSure(link: Link, links: Link[], cursor: number): boolean {
+    if (!this.isLongEnough(link, cursor)) return false
+    if (link.position <= cursor) return link === links[0]
+    const distance = link.position - cursor
+    const needed = Math.min(
+      TUNING.maxCaution,
+      TUNING.caution * Math.log(distance / TUNING.easyStep)
+    )
+    return (
+      oddsAtOrPast(links, link.position - Math.min(LEEWAY, distance - 1)) >= Math.max(0, needed)
+    )
+  }
+
+  /** The spec's threshold: four characters, three in a term, or a whole shorter sentence. */
+  private isLongEnough({ match, position, support, runStart }: Link, cursor: number): boolean {
+    if (!match) return false
+    if (support >= MIN_MATCH) return true
+    const recent = Math.max(runStart, position - MIN_MATCH_WITH_TERM)
+    if (support >= MIN_MATCH_WITH_TERM && this.termHelp.overlapsTerm(recent, position)) return true
+    const { script, sizeBefore } = this.index
+    const { from, to } = script.sentences[script.sentenceAt[cursor]]
+    return position === to && runStart <= from && support >= sizeBefore[to] - sizeBefore[from]
+  }
+
+  private credit(last: Link): void {
+    const unseen: Link[] = []
+    for (let link: Link | null = last; link && !this.credited.has(link); link = link.previous) {
+      unseen.push(link)
+    }
+    for (const link of unseen.reverse()) {
+      this.credited.add(link)
+      this.coverage.add(link)
+      if (link.match?.kind !== 'exact') continue
+      const end = this.aligner.endOf(link)
+      for (let at = end - link.match.length; at < end; at++) this.asWritten.add(at)
+    }
+  }
+}
+
+/** Cuts the chain, so that an hour of reading holds no more memory than a minute. */
+function forgetOldLinks(last: Link | null): void {
+  let link = last
+  for (let kept = 0; link && kept < KEPT_LINKS; kept++) link = link.previous
+  if (link) link.previous = null
+}

@@ -1,0 +1,60 @@
+export const MAX_BODY_LENGTH = 30_000
+export const MAX_TITLE_LENGTH = 80
+
+const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g
+
+/** A character is a Unicode code point, in every limit and counter. */
+export function countCharacters(text: string): number {
+  return text.length - (text.match(SURROGATE_PAIR)?.length ?? 0)
+}
+
+export function cutToLength(text: string, length: number): string {
+  if (text.length <= length) return text
+  let end = 0
+  for (let kept = 0; kept < length && end < text.length; kept++) {
+    end += text.codePointAt(end)! > 0xffff ? 2 : 1
+  }
+  return text.slice(0, end)
+}
+
+/** Line ends and byte-order marks must not count against the limit, or show as lines. */
+export function cleanBody(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replace(/\ufeff/g, '')
+}
+
+/** Fits an edit into the limit. The cut comes out of the new text, never out of what was there. */
+export function fitEdit(before: string, edited: string): { text: string; wasCut: boolean } {
+  const after = cleanBody(edited)
+  if (after.length <= MAX_BODY_LENGTH || cutToLength(after, MAX_BODY_LENGTH) === after) {
+    return { text: after, wasCut: false }
+  }
+  let head = 0
+  while (head < before.length && before[head] === after[head]) head++
+  if (isLowSurrogate(after, head)) head--
+  let tail = 0
+  while (
+    tail < before.length - head &&
+    before[before.length - 1 - tail] === after[after.length - 1 - tail]
+  )
+    tail++
+  if (isLowSurrogate(after, after.length - tail)) tail--
+  const [start, end] = [after.slice(0, head), after.slice(after.length - tail)]
+  const room = MAX_BODY_LENGTH - countCharacters(start) - countCharacters(end)
+  return {
+    text: start + cutToLength(after.slice(head, after.length - tail), room) + end,
+    wasCut: true,
+  }
+}
+
+export function titleError(title: string): 'titleBlank' | 'titleTooLong' | null {
+  if (!/[^\s\p{Cf}]/u.test(title)) return 'titleBlank'
+  return countCharacters(title.trim()) > MAX_TITLE_LENGTH ? 'titleTooLong' : null
+}
+
+export function withSuffix(title: string, suffix: string): string {
+  return cutToLength(title.trim(), MAX_TITLE_LENGTH - countCharacters(suffix)) + suffix
+}
+
+function isLowSurrogate(text: string, at: number): boolean {
+  return at > 0 && text.codePointAt(at - 1)! > 0xffff
+}

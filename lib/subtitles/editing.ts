@@ -1,0 +1,45 @@
+import { helper } from 'subsrt-ts/dist/format/srt'
+import type { Cue } from '@/lib/model'
+
+export type CueForm = { start: string; end: string; text: string }
+
+export type CueError =
+  | {
+      field: 'start' | 'end'
+      reason: 'badTime' | 'notBeforeEnd' | 'overlapsPrevious' | 'overlapsNext'
+    }
+  | { field: 'text'; reason: 'emptyText' }
+
+const TIMECODE = /^(\d{1,2}):([0-5]\d):([0-5]\d)(?:[,.。、](\d{1,3}))?$/
+const SECONDS = /^[+-]?(\d{1,5}(\.\d{0,3})?|\.\d{1,3})$/
+
+export const formatTimecode: (ms: number) => string = helper.toTimeString
+
+/** Takes a full stop for the comma, and full-width forms. A short fraction is a decimal one. */
+export function parseTimecode(text: string): number | null {
+  const match = TIMECODE.exec(text.normalize('NFKC').trim())
+  if (!match) return null
+  const [, hours, minutes, seconds, fraction = ''] = match
+  return (
+    ((Number(hours) * 60 + Number(minutes)) * 60 + Number(seconds)) * 1000 +
+    Number(fraction.padEnd(3, '0'))
+  )
+}
+
+/** A signed number of seconds, in milliseconds. */
+export function parseShift(text: string): number | null {
+  const plain = text.normalize('NFKC').trim().replace('−', '-').replace(/[,。]/, '.')
+  return SECONDS.test(plain) ? Math.round(Number(plain) * 1000) : null
+}
+
+export function readCueForm(cues: Cue[], index: number, form: CueForm): Cue | CueError {
+  const [startMs, endMs] = [parseTimecode(form.start), parseTimecode(form.end)]
+  if (startMs === null) return { field: 'start', reason: 'badTime' }
+  if (endMs === null) return { field: 'end', reason: 'badTime' }
+  if (startMs >= endMs) return { field: 'start', reason: 'notBeforeEnd' }
+  if (startMs < (cues[index - 1]?.endMs ?? 0)) return { field: 'start', reason: 'overlapsPrevious' }
+  if (endMs > (cues[index + 1]?.startMs ?? Infinity))
+    return { field: 'end', reason: 'overlapsNext' }
+  const text = form.text.trim()
+  return text ? { startMs, endMs, text } : { field: 'text', reason: 'emptyText' }
+}

@@ -1,0 +1,3 @@
+import entries from './lexicon.json'
+
+export const LEXICON: readonly string[] = entries.map(({ term }) => term)

@@ -1,0 +1,8 @@
+/** The one monotonic clock, in milliseconds, that readings, takes and cues are timed on. */
+export function now(): number {
+  return performance.now()
+}
+
+export function wait(ms: number): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, ms))
+}
