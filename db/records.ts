@@ -1,0 +1,73 @@
+import AsyncStorage from '@react-native-async-storage/async-storage'
+import { z } from 'zod'
+import { FORMAT_VERSION, migrate, type RecordKind } from './migrations'
+
+/** `unreadable` counts records that are damaged or too new. They stay in storage, untouched. */
+export type Loaded<Value> = { value: Value; unreadable: number }
+
+export type Collection<Item> = {
+  kind: RecordKind
+  load(): Promise<Loaded<Item[]>>
+  save(item: Item): Promise<void>
+  remove(id: string): Promise<void>
+}
+
+export type Single<Item> = {
+  load(): Promise<Loaded<Item | null>>
+  save(item: Item | null): Promise<void>
+}
+
+const envelope = z.object({ version: z.int().positive(), data: z.unknown() })
+
+/** One key per record, so that no value nears Android's row limit and damage stays with one. */
+export function collection<Item extends { id: string }>(
+  kind: RecordKind,
+  schema: z.ZodType<Item>
+): Collection<Item> {
+  return {
+    kind,
+    async load() {
+      const read = await readAll(kind, schema)
+      const value = [...read.values()].filter((item) => item !== null)
+      return { value, unreadable: read.size - value.length }
+    },
+    save: (item) => write(keyOf(kind, item.id), item),
+    remove: (id) => AsyncStorage.removeItem(keyOf(kind, id)),
+  }
+}
+
+/** A record of which there is one. It lives in the first numbered slot that is not unreadable. */
+export function single<Item>(kind: RecordKind, schema: z.ZodType<Item>): Single<Item> {
+  let key = keyOf(kind, 1)
+  return {
+    async load() {
+      const read = await readAll(kind, schema)
+      let slot = 1
+      while (read.get(keyOf(kind, slot)) === null) slot++
+      key = keyOf(kind, slot)
+      return { value: read.get(key) ?? null, unreadable: slot - 1 }
+    },
+    save: (item) => (item === null ? AsyncStorage.removeItem(key) : write(key, item)),
+  }
+}
+
+async function readAll<Item>(
+  kind: RecordKind,
+  schema: z.ZodType<Item>
+): Promise<Map<string, Item | null>> {
+  const keys = (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(keyOf(kind, '')))
+  const read = async (key: string): Promise<Item> => {
+    const { version, data } = envelope.parse(JSON.parse((await AsyncStorage.getItem(key)) ?? ''))
+    return schema.parse(migrate(kind, version, data))
+  }
+  const items = await Promise.all(keys.map((key) => read(key).catch(() => null)))
+  return new Map(keys.map((key, at) => [key, items[at]]))
+}
+
+function write(key: string, data: unknown): Promise<void> {
+  return AsyncStorage.setItem(key, JSON.stringify({ version: FORMAT_VERSION, data }))
+}
+
+function keyOf(kind: RecordKind, id: string | number): string {
+  return `teleprompter/${kind}/${id}`
+}

@@ -1,0 +1,4 @@
+import { collection } from './records'
+import { termSchema } from '@/lib/model'
+
+export const termRecords = collection('term', termSchema)
