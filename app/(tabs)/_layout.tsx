@@ -1,0 +1,46 @@
+import { Tabs } from 'expo-router'
+import BookA from 'lucide-react-native/icons/book-a'
+import Captions from 'lucide-react-native/icons/captions'
+import LibraryBig from 'lucide-react-native/icons/library-big'
+import ScrollText from 'lucide-react-native/icons/scroll-text'
+import Settings from 'lucide-react-native/icons/settings'
+import type { ReactElement } from 'react'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { usePalette } from '@/hooks/use-palette'
+import { strings } from '@/lib/strings'
+import { useReading } from '@/stores/reading'
+
+const TABS = [
+  { name: 'index', title: strings.tabs.library, Icon: LibraryBig },
+  { name: 'prompter', title: strings.tabs.prompter, Icon: ScrollText },
+  { name: 'subtitles', title: strings.tabs.subtitles, Icon: Captions },
+  { name: 'terms', title: strings.tabs.terms, Icon: BookA },
+  { name: 'settings', title: strings.tabs.settings, Icon: Settings },
+]
+const TAB_BAR_HEIGHT = 56
+
+export default function TabsLayout(): ReactElement {
+  const { faint } = usePalette()
+  const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom
+  const isReading = useReading((reading) => reading.state === 'running')
+  return (
+    <Tabs
+      screenOptions={{
+        headerTitleAlign: 'center',
+        tabBarInactiveTintColor: faint,
+        tabBarStyle: { height, display: isReading ? 'none' : 'flex' },
+      }}>
+      {TABS.map(({ name, title, Icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            headerShown: name !== 'prompter',
+            tabBarIcon: ({ color }) => <Icon color={color as string} size={22} aria-hidden />,
+          }}
+        />
+      ))}
+    </Tabs>
+  )
+}

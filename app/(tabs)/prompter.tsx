@@ -1,0 +1,1 @@
+export { PrompterScreen as default } from '@/components/prompter/prompter-screen'

@@ -1,0 +1,1 @@
+export { TakesScreen as default } from '@/components/takes/takes-screen'

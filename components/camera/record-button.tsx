@@ -1,0 +1,61 @@
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { Tap } from '@/components/ui/tap'
+import { Text } from '@/components/ui/text'
+import { useSeconds } from '@/hooks/use-seconds'
+import { formatClock } from '@/lib/format'
+import { strings } from '@/lib/strings'
+import { RADIUS, SPACE, STAGE } from '@/lib/theme'
+import { now } from '@/lib/time'
+import { useCamera } from '@/stores/camera'
+import { startTake, stopTake, useFilming } from '@/stores/filming'
+
+export function RecordButton(): ReactElement {
+  const phase = useFilming((filming) => filming.take.phase)
+  const isReady = useCamera((camera) => camera.handle !== null)
+  const seconds = useSeconds(filmedMs, phase === 'recording')
+  const isFilming = phase === 'recording' || phase === 'stopping'
+  const label = isFilming ? strings.camera.finishRecording : strings.camera.record
+  return (
+    <Tap
+      aria-label={label}
+      // The second tap of a double tap must not end the take that the first one began.
+      disabled={phase === 'recording' ? seconds < 1 : phase !== 'idle' || !isReady}
+      onPress={isFilming ? () => stopTake('finished') : startTake}
+      style={styles.button}>
+      <View style={[styles.symbol, isFilming && styles.square]} />
+      <Text variant="label" maxFontSizeMultiplier={1.3} style={styles.text}>
+        {label}
+      </Text>
+      {isFilming && (
+        <Text
+          variant="clock"
+          testID="recording-time"
+          maxFontSizeMultiplier={1.3}
+          style={styles.text}>
+          {formatClock(seconds * 1000)}
+        </Text>
+      )}
+    </Tap>
+  )
+}
+
+function filmedMs(): number {
+  const { take } = useFilming.getState()
+  return 'calledAt' in take ? now() - take.calledAt : 0
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    minHeight: 52,
+    borderRadius: RADIUS,
+    backgroundColor: STAGE.record,
+  },
+  symbol: { width: 16, height: 16, borderRadius: 8, backgroundColor: STAGE.current },
+  square: { borderRadius: 2 },
+  text: { color: STAGE.current },
+})

@@ -1,0 +1,123 @@
+import { router, Stack, useLocalSearchParams } from 'expo-router'
+import { useHeaderHeight } from 'expo-router/react-navigation'
+import { memo, useEffect, useState, type ReactElement } from 'react'
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
+import { useScriptForm } from './use-script-form'
+import { TitleSheet } from '@/components/library/title-sheet'
+import { NotFound } from '@/components/shell/not-found'
+import { Banner } from '@/components/ui/banner'
+import { Button } from '@/components/ui/button'
+import { Field } from '@/components/ui/field'
+import { Page } from '@/components/ui/page'
+import { flex, Row } from '@/components/ui/row'
+import { Text } from '@/components/ui/text'
+import { useLeaveGuard } from '@/hooks/use-leave-guard'
+import type { Script } from '@/lib/model'
+import { countCharacters, withSuffix } from '@/lib/script/limits'
+import { strings } from '@/lib/strings'
+import { scripts, setCurrentScript } from '@/stores/library'
+import { askToDiscardChanges } from '@/stores/notices'
+import { useSettings } from '@/stores/settings'
+
+const text = strings.editor
+
+export function EditorScreen(): ReactElement {
+  const { id } = useLocalSearchParams<{ id?: string }>()
+  const script = scripts.find(id)
+  return id && !script ? <NotFound /> : <Editor script={script} />
+}
+
+function Editor({ script }: { script: Script | undefined }): ReactElement {
+  const form = useScriptForm(script)
+  const isCurrent = useSettings((settings) => settings.currentScriptId === form.id)
+  const [isCopying, setCopying] = useState(false)
+  const [isLeaving, setLeaving] = useState(false)
+  useLeaveGuard(form.isUnsaved && !isLeaving, askToDiscardChanges)
+  // Leaving waits for the render that lifts the guard.
+  useEffect(() => {
+    if (isLeaving) router.dismissTo('/prompter')
+  }, [isLeaving])
+  // A reload of the web build then opens the script that was saved.
+  useEffect(() => {
+    if (form.id && form.id !== script?.id) router.setParams({ id: form.id })
+  }, [form.id, script?.id])
+
+  async function makeCurrent({ thenOpen = false } = {}): Promise<void> {
+    const id = await form.save()
+    if (!id) return
+    setCurrentScript(id)
+    setLeaving(thenOpen)
+  }
+
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={useHeaderHeight()}
+      style={flex.fill}>
+      <EditorTitle isNew={!form.id} />
+      <Page>
+        <Field
+          label={text.title}
+          value={form.title}
+          error={form.error}
+          onChangeText={form.setTitle}
+        />
+        <View style={styles.body}>
+          <Field
+            variant="page"
+            label={text.body}
+            placeholder={text.bodyHint}
+            value={form.body}
+            onChangeText={form.setBody}
+          />
+        </View>
+        {form.wasCut && <Banner message={text.truncated} />}
+        <Text variant="note" style={styles.counter}>
+          {text.counter(countCharacters(form.body))}
+        </Text>
+        <Row variant="wrap">
+          <Button style={styles.action} label={strings.common.save} onPress={form.save} />
+          <Button
+            style={styles.action}
+            label={text.saveAsNew}
+            disabled={!form.id}
+            onPress={() => setCopying(true)}
+          />
+          <Button
+            style={styles.action}
+            label={isCurrent ? text.isCurrent : text.setCurrent}
+            disabled={isCurrent}
+            onPress={makeCurrent}
+          />
+          <Button
+            style={styles.action}
+            variant="primary"
+            label={text.openPrompter}
+            onPress={() => makeCurrent({ thenOpen: true })}
+          />
+        </Row>
+      </Page>
+      {isCopying && (
+        <TitleSheet
+          heading={text.saveAsNew}
+          label={text.newCopyTitle}
+          initial={withSuffix(form.title, text.copySuffix)}
+          onSave={form.saveAsNew}
+          onClose={() => setCopying(false)}
+        />
+      )}
+    </KeyboardAvoidingView>
+  )
+}
+
+/** Memoised, since new options would render the whole navigator at each keystroke. */
+const EditorTitle = memo(function EditorTitle({ isNew }: { isNew: boolean }): ReactElement {
+  return <Stack.Screen options={{ title: isNew ? text.newTitle : text.editTitle }} />
+})
+
+const styles = StyleSheet.create({
+  // A bounded height: iOS draws very tall text as one bitmap, which can go blank.
+  body: { flexGrow: 1, height: 130 },
+  counter: { textAlign: 'right' },
+  action: { flexGrow: 1, minWidth: '45%' },
+})

@@ -1,0 +1,78 @@
+import { router } from 'expo-router'
+import Plus from 'lucide-react-native/icons/plus'
+import ScrollText from 'lucide-react-native/icons/scroll-text'
+import SearchX from 'lucide-react-native/icons/search-x'
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { ScriptItem } from './script-item'
+import { ScriptMenu } from './script-menu'
+import { Button } from '@/components/ui/button'
+import { EmptyState } from '@/components/ui/empty-state'
+import { Field } from '@/components/ui/field'
+import { Page, PageList } from '@/components/ui/page'
+import { flex, Row } from '@/components/ui/row'
+import { Text } from '@/components/ui/text'
+import type { Script } from '@/lib/model'
+import { prepareSearch, searchScripts } from '@/lib/script/search'
+import { strings } from '@/lib/strings'
+import { scripts } from '@/stores/library'
+import { startDemo } from '@/stores/prompter'
+
+const text = strings.library
+
+export function LibraryScreen(): ReactElement {
+  const all = scripts.useItems((list) => list.items)
+  const [query, setQuery] = useState('')
+  const [menuFor, setMenuFor] = useState<Script | null>(null)
+  const settledQuery = useDeferredValue(query)
+  const found = useMemo(() => searchScripts(all, settledQuery), [all, settledQuery])
+
+  if (all.length === 0) {
+    return (
+      <Page>
+        <EmptyState icon={ScrollText} title={text.emptyTitle} message={text.emptyMessage}>
+          <Button variant="primary" icon={Plus} label={text.create} onPress={create} />
+          <Button label={text.tryDemo} onPress={tryDemo} />
+        </EmptyState>
+      </Page>
+    )
+  }
+  return (
+    <>
+      <PageList
+        data={found}
+        ListHeaderComponent={
+          <Row>
+            <View style={flex.fill}>
+              <Field
+                variant="search"
+                label={text.search}
+                value={query}
+                onChangeText={setQuery}
+                onFocus={() => prepareSearch(all)}
+                autoCorrect={false}
+                enterKeyHint="search"
+              />
+            </View>
+            <Button variant="primary" icon={Plus} label={text.new} onPress={create} />
+          </Row>
+        }
+        ListEmptyComponent={
+          <EmptyState icon={SearchX} title={text.noMatchTitle} message={text.noMatchMessage} />
+        }
+        ListFooterComponent={<Text variant="note">{text.backupNote}</Text>}
+        renderItem={({ item }) => <ScriptItem script={item} onMenu={setMenuFor} />}
+      />
+      {menuFor && <ScriptMenu script={menuFor} onClose={() => setMenuFor(null)} />}
+    </>
+  )
+}
+
+function create(): void {
+  router.push('/editor')
+}
+
+function tryDemo(): void {
+  router.navigate('/prompter')
+  startDemo()
+}

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react'
+import { Button } from '@/components/ui/button'
+import { Chip } from '@/components/ui/chip'
+import { flex, Row } from '@/components/ui/row'
+import { Sheet } from '@/components/ui/sheet'
+import { Text } from '@/components/ui/text'
+import { strings } from '@/lib/strings'
+import { dismissSuggestions } from '@/stores/prompter'
+import { useReading } from '@/stores/reading'
+import { saveTerm, terms } from '@/stores/terms'
+
+export function SuggestionsSheet(): ReactElement | null {
+  const suggestions = useReading((reading) => reading.suggestions)
+  const known = terms.useItems((list) => list.items)
+  if (suggestions.length === 0) return null
+  return (
+    <Sheet title={strings.prompter.suggestionsTitle} onClose={dismissSuggestions}>
+      <Text variant="note">{strings.prompter.suggestionsMessage}</Text>
+      {suggestions.map(({ heard, text }) => (
+        <Row key={heard}>
+          <Text style={flex.fill}>{strings.prompter.suggestion(heard, text)}</Text>
+          {known.some((term) => term.heard === heard) ? (
+            <Chip variant="calm" label={strings.prompter.added} />
+          ) : (
+            <Button
+              label={strings.common.add}
+              aria-label={strings.common.on(strings.common.add, text)}
+              onPress={() => saveTerm({ kind: 'correction', heard, text })}
+            />
+          )}
+        </Row>
+      ))}
+    </Sheet>
+  )
+}

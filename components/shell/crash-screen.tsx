@@ -1,0 +1,24 @@
+import { SplashScreen, type ErrorBoundaryProps } from 'expo-router'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import { useEffect, type ReactElement } from 'react'
+import { View } from 'react-native'
+import { Button } from '@/components/ui/button'
+import { EmptyState } from '@/components/ui/empty-state'
+import { flex } from '@/components/ui/row'
+import { usePalette } from '@/hooks/use-palette'
+import { strings } from '@/lib/strings'
+
+export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
+  const { crashTitle, crashMessage } = strings.errors
+  useEffect(() => void SplashScreen.hideAsync(), [])
+  return (
+    <View style={[flex.fill, { backgroundColor: usePalette().page }]}>
+      <EmptyState
+        icon={TriangleAlert}
+        title={crashTitle}
+        message={`${crashMessage}\n${error.message}`}>
+        <Button variant="primary" label={strings.errors.retry} onPress={retry} />
+      </EmptyState>
+    </View>
+  )
+}

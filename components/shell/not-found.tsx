@@ -1,0 +1,17 @@
+import { router } from 'expo-router'
+import SearchX from 'lucide-react-native/icons/search-x'
+import type { ReactElement } from 'react'
+import { Button } from '@/components/ui/button'
+import { EmptyState } from '@/components/ui/empty-state'
+import { strings } from '@/lib/strings'
+
+export function NotFound(): ReactElement {
+  return (
+    <EmptyState
+      icon={SearchX}
+      title={strings.errors.notFoundTitle}
+      message={strings.errors.notFoundMessage}>
+      <Button label={strings.common.toLibrary} onPress={() => router.dismissTo('/')} />
+    </EmptyState>
+  )
+}

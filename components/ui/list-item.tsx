@@ -1,0 +1,58 @@
+import type { ReactElement, ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+import { Card } from './card'
+import { flex, Row } from './row'
+import { Tap } from './tap'
+import { Text } from './text'
+import { SPACE } from '@/lib/theme'
+
+type Props = {
+  title: string
+  badge?: ReactNode
+  detail?: string
+  note?: string
+  /** A button at the end of the row. */
+  action?: ReactNode
+  onPress(): void
+  onLongPress?(): void
+}
+
+export function ListItem({
+  title,
+  badge,
+  detail,
+  note,
+  action,
+  onPress,
+  onLongPress,
+}: Props): ReactElement {
+  return (
+    <Card variant="flush">
+      <Tap style={styles.main} onPress={onPress} onLongPress={onLongPress}>
+        <Row>
+          <Text variant="label" numberOfLines={2} style={flex.shrink}>
+            {title}
+          </Text>
+          {badge}
+        </Row>
+        {detail ? (
+          <Text tone="faint" numberOfLines={1}>
+            {detail}
+          </Text>
+        ) : null}
+        {note ? <Text variant="note">{note}</Text> : null}
+      </Tap>
+      {action}
+    </Card>
+  )
+}
+
+const styles = StyleSheet.create({
+  main: {
+    flex: 1,
+    gap: SPACE.xs,
+    paddingVertical: SPACE.md,
+    paddingHorizontal: SPACE.lg,
+    justifyContent: 'center',
+  },
+})

@@ -1,0 +1,49 @@
+import type { ReactElement, ReactNode } from 'react'
+import {
+  FlatList,
+  Platform,
+  ScrollView,
+  StyleSheet,
+  type FlatListProps,
+  type ScrollViewProps,
+} from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { CONTENT_WIDTH, SPACE } from '@/lib/theme'
+
+/** A screen's scrolling content, clear of the notch and the home bar. */
+export function Page({ children }: { children: ReactNode }): ReactElement {
+  return <ScrollView {...usePageProps(SPACE.md)}>{children}</ScrollView>
+}
+
+export function PageList<Item>(props: FlatListProps<Item>): ReactElement {
+  return (
+    <FlatList
+      {...usePageProps(SPACE.sm)}
+      initialNumToRender={8}
+      maxToRenderPerBatch={4}
+      windowSize={5}
+      {...props}
+    />
+  )
+}
+
+function usePageProps(gap: number): ScrollViewProps {
+  const { left, right, bottom } = useSafeAreaInsets()
+  return {
+    keyboardShouldPersistTaps: 'handled',
+    // Lets a keyboard scroll a page that has nothing else to focus.
+    tabIndex: Platform.OS === 'web' ? 0 : undefined,
+    style: { marginLeft: left, marginRight: right },
+    contentContainerStyle: [styles.content, { gap, paddingBottom: SPACE.lg + bottom }],
+  }
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: CONTENT_WIDTH,
+    alignSelf: 'center',
+    padding: SPACE.lg,
+  },
+})
