@@ -1,0 +1,134 @@
+import { readFileSync } from 'node:fs'
+import { basename } from 'node:path'
+import { LESSON } from '../test/records'
+import { expect, test } from './support/app'
+
+const THREE = [
+  {},
+  { title: 'Baking', body: 'Fold in the ＢＵＴＴＥＲ (a.*) gently.' },
+  { title: '../a/b: "c"?', body: '行山要帶水 🏔️' },
+]
+
+test('check 2: a paste of 31,000 characters is cut to 30,000, with a notice', async ({ app }) => {
+  await app.open('/editor')
+  await app.field('Script').fill('𨋢字'.repeat(15_500))
+  await expect(app.text('30,000 / 30,000')).toBeVisible()
+  await expect(app.text('was cut to fit')).toBeVisible()
+  expect(await app.field('Script').inputValue()).toBe('𨋢字'.repeat(15_000))
+})
+
+test('a 5 MB paste is cut out of the pasted text, not out of the script', async ({ app }) => {
+  await app.open('/editor?id=script0', { scripts: [{ body: '開頭結尾' }] })
+  await app.field('Script').fill(`開頭${'word '.repeat(1_000_000)}結尾`)
+  await expect(app.text('30,000 / 30,000')).toBeVisible()
+  expect(await app.field('Script').inputValue()).toMatch(/^開頭word .*結尾$/)
+})
+
+test('check 3: Save as new leaves the original unchanged', async ({ app, page }) => {
+  await app.open('/', { scripts: [{}] })
+  await app.button(/^Lesson 1/).click()
+  await app.field('Script').fill('新版本。')
+  await app.tap('Save as new')
+  await expect(app.field('Title of the copy')).toHaveValue('Lesson 1 copy')
+  await app.field('Title of the copy').fill('Lesson 1 v2')
+  await app.tapInDialog('Save')
+  await app.tap('Go back')
+  await expect(app.button(/^Lesson 1/)).toHaveCount(2)
+  await page.reload()
+  const bodies = Object.fromEntries(
+    (await app.stored('script')).map(({ title, body }) => [title, body])
+  )
+  expect(bodies).toEqual({ 'Lesson 1': LESSON, 'Lesson 1 v2': '新版本。' })
+})
+
+test('check 4: search finds a word in one body, as plain text', async ({ app }) => {
+  await app.open('/', { scripts: THREE })
+  await expect(app.button(/More actions/)).toHaveCount(3)
+  for (const query of ['butter', '(a.*)']) {
+    await app.field('Search scripts').fill(query)
+    await expect(app.button(/More actions/)).toHaveCount(1)
+    await expect(app.button(/^Baking/)).toBeVisible()
+  }
+})
+
+test('the editor refuses a blank title and asks before dropping changes', async ({ app }) => {
+  await app.open('/', { scripts: [{}] })
+  await app.tap('New')
+  await app.field('Script').fill('草稿')
+  await app.tap('Save')
+  await expect(app.text('Give the script a title.')).toBeVisible()
+  await app.tap('Go back')
+  await app.tap('Keep editing')
+  await expect(app.field('Script')).toHaveValue('草稿')
+  await app.tap('Go back')
+  await app.tap('Discard')
+  await expect(app.button(/More actions/)).toHaveCount(1)
+})
+
+test('a long press renames, exports and deletes', async ({ app }) => {
+  await app.open('/', { scripts: THREE })
+  await app.button(/^Baking/).click({ delay: 900 })
+  await app.tap('Rename')
+  await app.field('Title').fill('Bread')
+  await app.tap('Save')
+  await app.tap('More actions: ../a/b: "c"?')
+  const path = await app.download('Export .txt')
+  expect(basename(path)).toMatch(/^a b c 2027-01-0\d [\d.]+\.txt$/)
+  expect(readFileSync(path, 'utf8')).toBe(THREE[2].body)
+  await app.tap('Delete')
+  await expect(app.text('Delete this script?')).toBeVisible()
+  await app.tapInDialog('Delete')
+  await expect(app.button(/More actions/)).toHaveCount(2)
+  await app.tab('Settings')
+  const backup = readFileSync(await app.download('Export all scripts'), 'utf8')
+  for (const part of ['Lesson 1', LESSON, 'Bread', THREE[1].body]) expect(backup).toContain(part)
+})
+
+test('a failed write is shown, loses nothing, and is tried again', async ({ app, page }) => {
+  await app.open('/editor?id=script0', { scripts: [{}] })
+  await page.evaluate(() => {
+    for (let size = 2 ** 20, key = 0; size >= 1;) {
+      try {
+        localStorage.setItem(`filler${key++}`, 'x'.repeat(size))
+      } catch {
+        size /= 2
+      }
+    }
+  })
+  await app.field('Script').fill(LESSON.repeat(20))
+  await app.tap('Save')
+  await expect(app.text('Could not save to this device')).toBeVisible()
+  expect(await app.stored('script')).toMatchObject([{ body: LESSON }])
+  await page.evaluate(() => localStorage.removeItem('filler0'))
+  await app.setVisible(true)
+  await expect.poll(() => app.stored('script')).toMatchObject([{ body: LESSON.repeat(20) }])
+})
+
+test('a damaged record is reported and left as it is, and the others load', async ({
+  app,
+  page,
+}) => {
+  await app.open('/', { scripts: THREE })
+  await page.evaluate(() => localStorage.setItem('teleprompter/script/script1', '{"version":1,"da'))
+  await page.reload()
+  await expect(app.text('1 saved item could not be read')).toBeVisible()
+  await expect(app.button(/More actions/)).toHaveCount(2)
+  expect(await page.evaluate(() => localStorage.getItem('teleprompter/script/script1'))).toBe(
+    '{"version":1,"da'
+  )
+})
+
+test('settings apply live, keep the place and survive a reload', async ({ app, page }) => {
+  await app.open('/prompter', { scripts: [{}] })
+  await app.startReading()
+  await app.say('早晨各位同學今日上地')
+  await app.tap('Reading settings')
+  await app.tap('Increase font size')
+  await page.getByRole('switch', { name: 'Mirror' }).click()
+  await page.getByRole('radio', { name: 'English' }).click()
+  await expect(app.text('800 characters a minute')).toBeVisible()
+  await app.expectShaded('matched', '今日上地')
+  await app.open('/settings')
+  await expect(app.text('38 pt')).toBeVisible()
+  await expect(page.getByRole('switch', { name: 'Mirror' })).toBeChecked()
+})
