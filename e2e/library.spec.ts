@@ -17,11 +17,25 @@ test('check 2: a paste of 31,000 characters is cut to 30,000, with a notice', as
   expect(await app.field('Script').inputValue()).toBe('𨋢字'.repeat(15_000))
 })
 
-test('a 5 MB paste is cut out of the pasted text, not out of the script', async ({ app }) => {
-  await app.open('/editor?id=script0', { scripts: [{ body: '開頭結尾' }] })
-  await app.field('Script').fill(`開頭${'word '.repeat(1_000_000)}結尾`)
+test('a 5 MB paste is cut out of the pasted text, not out of the script', async ({
+  app,
+  page,
+  context,
+}) => {
+  await context.grantPermissions(['clipboard-read', 'clipboard-write'])
+  await app.open('/editor?id=script0', { scripts: [{ body: '開頭舊結尾' }] })
+  const field = app.field('Script')
+  await field.focus()
+  await field.evaluate((input: HTMLTextAreaElement) => input.setSelectionRange(2, 3))
+  await page.evaluate(() => navigator.clipboard.writeText('word '.repeat(1_000_000)))
+  await page.keyboard.press('Control+V')
   await expect(app.text('30,000 / 30,000')).toBeVisible()
-  expect(await app.field('Script').inputValue()).toMatch(/^開頭word .*結尾$/)
+  await expect(app.text('was cut to fit')).toBeVisible()
+  const kept = 'word '.repeat(5_999)
+  expect(await field.inputValue()).toBe(`開頭${kept}w結尾`)
+  await page.keyboard.press('Backspace')
+  await expect(app.text('29,999 / 30,000')).toBeVisible()
+  expect(await field.inputValue()).toBe(`開頭${kept}結尾`)
 })
 
 test('check 3: Save as new leaves the original unchanged', async ({ app, page }) => {

@@ -2,6 +2,7 @@ import { router, Stack, useLocalSearchParams } from 'expo-router'
 import { useHeaderHeight } from 'expo-router/react-navigation'
 import { memo, useEffect, useState, type ReactElement } from 'react'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
+import { usePasteLimit } from './use-paste-limit'
 import { useScriptForm } from './use-script-form'
 import { TitleSheet } from '@/components/library/title-sheet'
 import { NotFound } from '@/components/shell/not-found'
@@ -29,6 +30,7 @@ export function EditorScreen(): ReactElement {
 
 function Editor({ script }: { script: Script | undefined }): ReactElement {
   const form = useScriptForm(script)
+  const bodyRef = usePasteLimit(form.setFittedBody)
   const isCurrent = useSettings((settings) => settings.currentScriptId === form.id)
   const [isCopying, setCopying] = useState(false)
   const [isLeaving, setLeaving] = useState(false)
@@ -62,7 +64,7 @@ function Editor({ script }: { script: Script | undefined }): ReactElement {
           error={form.error}
           onChangeText={form.setTitle}
         />
-        <View style={styles.body}>
+        <View ref={bodyRef} style={styles.body}>
           <Field
             variant="page"
             label={text.body}

@@ -1,6 +1,6 @@
 import { useState } from 'react'
 import type { Script } from '@/lib/model'
-import { fitEdit, titleError } from '@/lib/script/limits'
+import { fitEdit, titleError, type FittedText } from '@/lib/script/limits'
 import { strings } from '@/lib/strings'
 import { saveScript } from '@/stores/library'
 import { showToast } from '@/stores/notices'
@@ -14,6 +14,7 @@ type ScriptForm = {
   isUnsaved: boolean
   setTitle(title: string): void
   setBody(body: string): void
+  setFittedBody(body: FittedText): void
   /** Resolves with the script's id, or null when the title is wrong. */
   save(): Promise<string | null>
   saveAsNew(title: string): Promise<string | null>
@@ -48,6 +49,7 @@ export function useScriptForm(script: Script | undefined): ScriptForm {
     isUnsaved,
     setTitle,
     setBody: (edited) => setEdit(({ text }) => fitEdit(text, edited)),
+    setFittedBody: setEdit,
     async save() {
       setRefused(problem !== null)
       if (problem) return null

@@ -1,6 +1,8 @@
 export const MAX_BODY_LENGTH = 30_000
 export const MAX_TITLE_LENGTH = 80
 
+export type FittedText = { text: string; wasCut: boolean }
+
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g
 
 /** A character is a Unicode code point, in every limit and counter. */
@@ -23,7 +25,7 @@ export function cleanBody(text: string): string {
 }
 
 /** Fits an edit into the limit. The cut comes out of the new text, never out of what was there. */
-export function fitEdit(before: string, edited: string): { text: string; wasCut: boolean } {
+export function fitEdit(before: string, edited: string): FittedText {
   const after = cleanBody(edited)
   if (after.length <= MAX_BODY_LENGTH || cutToLength(after, MAX_BODY_LENGTH) === after) {
     return { text: after, wasCut: false }
@@ -38,12 +40,15 @@ export function fitEdit(before: string, edited: string): { text: string; wasCut:
   )
     tail++
   if (isLowSurrogate(after, after.length - tail)) tail--
-  const [start, end] = [after.slice(0, head), after.slice(after.length - tail)]
-  const room = MAX_BODY_LENGTH - countCharacters(start) - countCharacters(end)
-  return {
-    text: start + cutToLength(after.slice(head, after.length - tail), room) + end,
-    wasCut: true,
-  }
+  const end = after.length - tail
+  return fitInsertion(after.slice(0, head), after.slice(head, end), after.slice(end))
+}
+
+/** Puts as much of the new text between `start` and `end` as the limit has room for. */
+export function fitInsertion(start: string, inserted: string, end: string): FittedText {
+  const whole = cleanBody(inserted)
+  const kept = cutToLength(whole, MAX_BODY_LENGTH - countCharacters(start) - countCharacters(end))
+  return { text: start + kept + end, wasCut: kept.length < whole.length }
 }
 
 export function titleError(title: string): 'titleBlank' | 'titleTooLong' | null {
