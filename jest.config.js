@@ -11,8 +11,28 @@ module.exports = {
       testMatch: ['<rootDir>/lib/**/*.test.ts'],
       moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
       setupFiles: ['<rootDir>/test/seed.ts'],
-      transform: { '\\.[jt]s$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform: 'ios' } }] },
-      transformIgnorePatterns: ['/node_modules/(?!(expo|double-metaphone|linebreak|unicode-trie|subsrt-ts))'],
+      transform: {
+        '\\.[jt]s$': [
+          'babel-jest',
+          { caller: { name: 'metro', bundler: 'metro', platform: 'ios' } },
+        ],
+      },
+      transformIgnorePatterns: [
+        '/node_modules/(?!(expo|double-metaphone|linebreak|unicode-trie|subsrt-ts))',
+      ],
     },
+    ...['ios', 'android'].map((platform) => ({
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
+      testMatch: ['<rootDir>/(db|device|hooks|stores|test)/**/*.test.ts?(x)'],
+      moduleNameMapper: {
+        '^@/(.*)$': '<rootDir>/$1',
+        // These otherwise resolve to .mjs files, which the preset does not transform.
+        '^lucide-react-native/icons/(.*)$':
+          '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      },
+      setupFilesAfterEnv: ['<rootDir>/test/set-up.ts'],
+      transformIgnorePatterns,
+    })),
   ],
 }

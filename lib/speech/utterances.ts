@@ -64,13 +64,14 @@ export class Utterances {
     this.close()
     this.transcript = EMPTY_TRANSCRIPT
     this.closed = []
+    this.lastFinal = ''
   }
 
   private startsAfresh(next: Token[]): boolean {
     const before = this.transcript.tokens
     if (before.length === 0 || restatedCount(before, next) > 0) return false
     const collapsed = before.length >= FRESH_START_TOKENS && next.length * 2 < before.length
-    return collapsed || this.now() - this.changedAt >= FRESH_START_GAP_MS
+    return collapsed || !this.open || this.now() - this.changedAt >= FRESH_START_GAP_MS
   }
 
   private update(text: string, tokens: Token[], isFinal: boolean): void {

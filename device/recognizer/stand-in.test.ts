@@ -1,0 +1,32 @@
+import { createScriptedRecognizer } from './stand-in'
+import { pass } from '@/test/clock'
+
+test('it replays its steps, and goes on after a stop from where it was', async () => {
+  const events: string[] = []
+  const recognizer = createScriptedRecognizer(
+    [
+      { afterMs: 100, text: '早晨' },
+      { afterMs: 100, text: '早晨各位', isFinal: true },
+    ],
+    (event: any) => events.push(`${event.type} ${event.text}`)
+  )
+  await recognizer.start('zh-HK', [])
+  await pass(150)
+  await recognizer.stop()
+  await pass(1000)
+  expect(events).toEqual(['partial 早晨', 'final 早晨'])
+  await recognizer.start('zh-HK', [])
+  await pass(100)
+  expect(events.slice(2)).toEqual(['final 各位'])
+})
+
+test.each(['unavailable', 'busy', 'denied'] as const)('%s ends the listening', async (code) => {
+  const listener = jest.fn()
+  const steps = [
+    { afterMs: 100, error: code },
+    { afterMs: 100, text: '早晨' },
+  ]
+  await createScriptedRecognizer(steps, listener).start('zh-HK', [])
+  await pass(1000)
+  expect(listener.mock.calls).toEqual([[{ type: 'error', code }]])
+})
