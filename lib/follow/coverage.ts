@@ -1,25 +1,28 @@
 import type { Link } from './chains'
 import type { ScriptIndex } from './script-index'
 
+const MAX_MISHEARD = 12
+
 /** Which characters of the script heard speech has lined up with. */
 export class Coverage {
-  private readonly credit: Float32Array
+  private readonly credit: Uint8Array
   private furthest = 0
 
   constructor(private readonly index: ScriptIndex) {
-    this.credit = new Float32Array(index.units.length)
+    this.credit = new Uint8Array(index.units.length)
   }
 
-  /** Credits a match, and as much of the gap before it as was spoken but misheard. */
+  /** Credits a match, and the gap before it if about that much was spoken but misheard. */
   add({ match, previous, inStep, heardCount }: Link): void {
     if (!match || !previous) return
     const passed = match.from - previous.position
     if (passed < 0) this.clearFrom(match.to)
-    if (passed > 0 && inStep) {
-      const unmatched = heardCount - match.length - previous.heardCount
-      this.credit.fill(Math.min(1, unmatched / passed), previous.position, match.from)
-    }
-    this.credit.fill(1, match.from, match.to)
+    const unmatched = heardCount - match.length - previous.heardCount
+    const wasSpoken =
+      passed > 0 &&
+      unmatched * 2 >= passed &&
+      (inStep || (unmatched <= passed * 2 && passed <= MAX_MISHEARD))
+    this.credit.fill(1, wasSpoken ? previous.position : match.from, match.to)
     this.furthest = Math.max(this.furthest, match.to)
   }
 

@@ -65,7 +65,7 @@ export class Place {
     const furthest = Math.min(heardIn + 1, sentences.length - 1)
     while (this.sentenceIndex < furthest && this.progress === 1) this.sentenceIndex++
     this.offer = heardIn > this.sentenceIndex ? heardIn : null
-    this.advanceTo(Math.min(heardAt, sentences[this.sentenceIndex].to), this.sentenceIndex)
+    if (this.offer === null) this.advanceTo(heardAt, this.sentenceIndex)
   }
 
   suggestions(): Suggestion[] {
