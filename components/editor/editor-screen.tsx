@@ -1,16 +1,24 @@
 import { router, Stack, useLocalSearchParams } from 'expo-router'
 import { useHeaderHeight } from 'expo-router/react-navigation'
-import { memo, useEffect, useState, type ReactElement } from 'react'
+import {
+  memo,
+  useCallback,
+  useEffect,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react'
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
+import { EditorActions, type EditorAction } from './editor-actions'
 import { usePasteLimit } from './use-paste-limit'
 import { useScriptForm } from './use-script-form'
 import { TitleSheet } from '@/components/library/title-sheet'
 import { NotFound } from '@/components/shell/not-found'
 import { Banner } from '@/components/ui/banner'
-import { Button } from '@/components/ui/button'
 import { Field } from '@/components/ui/field'
 import { Page } from '@/components/ui/page'
-import { flex, Row } from '@/components/ui/row'
+import { flex } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { useLeaveGuard } from '@/hooks/use-leave-guard'
 import type { Script } from '@/lib/model'
@@ -44,12 +52,17 @@ function Editor({ script }: { script: Script | undefined }): ReactElement {
     if (form.id && form.id !== script?.id) router.setParams({ id: form.id })
   }, [form.id, script?.id])
 
-  async function makeCurrent({ thenOpen = false } = {}): Promise<void> {
-    const id = await form.save()
-    if (!id) return
+  const latestSave = useRef(form.save)
+  useLayoutEffect(() => {
+    latestSave.current = form.save
+  })
+  const onAction = useCallback(async (action: EditorAction): Promise<void> => {
+    if (action === 'saveAsNew') return setCopying(true)
+    const id = await latestSave.current()
+    if (!id || action === 'save') return
     setCurrentScript(id)
-    setLeaving(thenOpen)
-  }
+    setLeaving(action === 'openPrompter')
+  }, [])
 
   return (
     <KeyboardAvoidingView
@@ -77,27 +90,7 @@ function Editor({ script }: { script: Script | undefined }): ReactElement {
         <Text variant="note" style={styles.counter}>
           {text.counter(countCharacters(form.body))}
         </Text>
-        <Row variant="wrap">
-          <Button style={styles.action} label={strings.common.save} onPress={form.save} />
-          <Button
-            style={styles.action}
-            label={text.saveAsNew}
-            disabled={!form.id}
-            onPress={() => setCopying(true)}
-          />
-          <Button
-            style={styles.action}
-            label={isCurrent ? text.isCurrent : text.setCurrent}
-            disabled={isCurrent}
-            onPress={makeCurrent}
-          />
-          <Button
-            style={styles.action}
-            variant="primary"
-            label={text.openPrompter}
-            onPress={() => makeCurrent({ thenOpen: true })}
-          />
-        </Row>
+        <EditorActions isStored={Boolean(form.id)} isCurrent={isCurrent} onAction={onAction} />
       </Page>
       {isCopying && (
         <TitleSheet
@@ -121,5 +114,4 @@ const styles = StyleSheet.create({
   // A bounded height: iOS draws very tall text as one bitmap, which can go blank.
   body: { flexGrow: 1, height: 130 },
   counter: { textAlign: 'right' },
-  action: { flexGrow: 1, minWidth: '45%' },
 })

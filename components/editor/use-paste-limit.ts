@@ -3,6 +3,4 @@ import type { View } from 'react-native'
 import type { FittedText } from '@/lib/script/limits'
 
 /** A phone's text input has no paste event, so there a paste is cut when the change arrives. */
-export function usePasteLimit(_onCut: (body: FittedText) => void): Ref<View> {
-  return null
-}
+export const usePasteLimit: (onCut: (body: FittedText) => void) => Ref<View> = () => null

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react'
+import { memo, startTransition, useMemo, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { ScriptItem } from './script-item'
 import { ScriptMenu } from './script-menu'
@@ -22,11 +22,6 @@ const text = strings.library
 
 export function LibraryScreen(): ReactElement {
   const all = scripts.useItems((list) => list.items)
-  const [query, setQuery] = useState('')
-  const [menuFor, setMenuFor] = useState<Script | null>(null)
-  const settledQuery = useDeferredValue(query)
-  const found = useMemo(() => searchScripts(all, settledQuery), [all, settledQuery])
-
   if (all.length === 0) {
     return (
       <Page>
@@ -37,26 +32,18 @@ export function LibraryScreen(): ReactElement {
       </Page>
     )
   }
+  return <ScriptList all={all} />
+}
+
+function ScriptList({ all }: { all: Script[] }): ReactElement {
+  const [query, setQuery] = useState('')
+  const [menuFor, setMenuFor] = useState<Script | null>(null)
+  const found = useMemo(() => searchScripts(all, query), [all, query])
   return (
     <>
       <PageList
         data={found}
-        ListHeaderComponent={
-          <Row>
-            <View style={flex.fill}>
-              <Field
-                variant="search"
-                label={text.search}
-                value={query}
-                onChangeText={setQuery}
-                onFocus={() => prepareSearch(all)}
-                autoCorrect={false}
-                enterKeyHint="search"
-              />
-            </View>
-            <Button variant="primary" icon={Plus} label={text.new} onPress={create} />
-          </Row>
-        }
+        ListHeaderComponent={<SearchBar onSearch={setQuery} />}
         ListEmptyComponent={
           <EmptyState icon={SearchX} title={text.noMatchTitle} message={text.noMatchMessage} />
         }
@@ -67,6 +54,29 @@ export function LibraryScreen(): ReactElement {
     </>
   )
 }
+
+/** It holds the typed text itself, so that a keystroke shows before the list is drawn again. */
+const SearchBar = memo(function SearchBar({
+  onSearch,
+}: {
+  onSearch(query: string): void
+}): ReactElement {
+  return (
+    <Row>
+      <View style={flex.fill}>
+        <Field
+          variant="search"
+          label={text.search}
+          onChangeText={(query) => startTransition(() => onSearch(query))}
+          onFocus={() => prepareSearch(scripts.all())}
+          autoCorrect={false}
+          enterKeyHint="search"
+        />
+      </View>
+      <Button variant="primary" icon={Plus} label={text.new} onPress={create} />
+    </Row>
+  )
+})
 
 function create(): void {
   router.push('/editor')

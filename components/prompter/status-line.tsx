@@ -25,7 +25,11 @@ export function StatusLine(): ReactElement {
           style={restingText ? flex.shrink : styles.whole}>
           {restingText ?? (isListening ? strings.prompter.listening : strings.prompter.starting)}
         </Text>
-        {!restingText && <Heard />}
+        {!restingText && (
+          <View style={styles.heard}>
+            <Heard />
+          </View>
+        )}
       </Row>
     </View>
   )
@@ -34,16 +38,15 @@ export function StatusLine(): ReactElement {
 function Heard(): ReactElement {
   const heard = useVoice((voice) => voice.heard)
   return (
-    <View style={styles.heard}>
-      <Text
-        variant="note"
-        testID="heard"
-        numberOfLines={1}
-        ellipsizeMode="head"
-        maxFontSizeMultiplier={1.4}>
-        {heard}
-      </Text>
-    </View>
+    <Text
+      style={StyleSheet.absoluteFill}
+      variant="note"
+      testID="heard"
+      numberOfLines={1}
+      ellipsizeMode="head"
+      maxFontSizeMultiplier={1.4}>
+      {heard}
+    </Text>
   )
 }
 
@@ -72,7 +75,8 @@ const styles = StyleSheet.create({
   dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: edge },
   lit: { backgroundColor: calm },
   whole: { flexShrink: 0 },
-  heard: { flex: 1 },
+  // Its text is out of the flow, so that new words never lay the screen out again.
+  heard: { flex: 1, alignSelf: 'stretch' },
   track: { height: 4, borderRadius: 2, backgroundColor: rule },
   fill: { height: 4, borderRadius: 2, backgroundColor: calm },
 })

@@ -1,20 +1,19 @@
-import { useMemo, useState, type ReactElement } from 'react'
-import { Platform, StyleSheet, View } from 'react-native'
-import { Gesture, GestureDetector } from 'react-native-gesture-handler'
-import Animated, {
-  useAnimatedReaction,
-  useAnimatedStyle,
-  useSharedValue,
-  withDecay,
-} from 'react-native-reanimated'
-import { scheduleOnRN } from 'react-native-worklets'
-import { GUTTER, type Geometry } from './geometry'
+import {
+  createContext,
+  use,
+  useCallback,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react'
+import type { Geometry } from './geometry'
+import { ScriptLayer } from './script-layer'
 import { ScriptLine } from './script-line'
 import { useGlide } from './use-glide'
-import { clamp } from '@/lib/collections'
 import type { ReadingState } from '@/lib/reading/session'
-import { breakLines, lineAt, offsetInLine } from '@/lib/script/layout'
-import { positionAt, sentenceAround, type ParsedScript } from '@/lib/script/parse'
+import { breakLines, lineAt } from '@/lib/script/layout'
+import { positionAt, type ParsedScript } from '@/lib/script/parse'
 import { marksIn, marksOf } from '@/lib/script/shading'
 
 export type ScriptLinesProps = {
@@ -28,7 +27,11 @@ export type ScriptLinesProps = {
   onTapSentence?(index: number): void
 }
 
-/** Mounts the lines near the screen, and moves them as one layer. */
+// The lines pass through the layer by context, so that speech never renders its gestures again.
+const NearLines = createContext<ReactNode>(null)
+const NEAR_LINES_SLOT = <NearLinesSlot />
+
+/** Mounts the lines near the screen. */
 export function ScriptLines({
   script,
   geometry,
@@ -45,83 +48,41 @@ export function ScriptLines({
   const resetKey = `${state} ${state === 'running' ? '' : cursor}`
   const position = useGlide({ lines, linesInView, focus, scrollCpm, resetKey })
 
-  const isRunning = state === 'running'
-  const wasDragged = useSharedValue(false)
   const [dragged, setDragged] = useState({ line: 0, resetKey: '' })
-  useAnimatedReaction(
-    () => (wasDragged.get() && !isRunning ? Math.round(position.get()) : null),
-    (line, before) => {
-      if (line !== null && line !== before) scheduleOnRN(setDragged, { line, resetKey })
-    }
-  )
-
-  const gesture = useMemo(() => {
-    const last = lines.length - 1
-    const drag = Gesture.Pan()
-      .enabled(!isRunning && Boolean(onTapSentence))
-      .onChange(({ changeY }) => {
-        wasDragged.set(true)
-        position.set(clamp(position.get() - changeY / lineHeight, 0, last))
-      })
-      .onEnd(({ velocityY }) =>
-        position.set(withDecay({ velocity: -velocityY / lineHeight, clamp: [0, last] }))
-      )
-    const tap = Gesture.Tap()
-      .withTestId('script-tap')
-      .maxDistance(12)
-      .runOnJS(true)
-      .onEnd(({ x, y }) => {
-        const line = lines[Math.floor(position.get() + (y - readingTop) / lineHeight)]
-        if (line)
-          onTapSentence?.(
-            sentenceAround(script, offsetInLine(script.body, line, (x - GUTTER) / fontSize))
-          )
-      })
-    return Gesture.Race(drag, tap)
-  }, [
-    script,
-    lines,
-    fontSize,
-    lineHeight,
-    readingTop,
-    isRunning,
-    position,
-    wasDragged,
-    onTapSentence,
-  ])
-
-  const moved = useAnimatedStyle(() => ({
-    transform: [{ translateY: readingTop - position.get() * lineHeight }],
-  }))
+  const onDrag = useCallback((line: number) => setDragged({ line, resetKey }), [resetKey])
 
   const centre = dragged.resetKey === resetKey ? dragged.line : lineAt(lines, focus)
   const first = Math.max(0, centre - Math.ceil(readingTop / lineHeight) - linesInView)
   const marks = marksOf(script, cursor, sentenceIndex)
+  const nearLines = lines
+    .slice(first, centre + 2 * linesInView)
+    .map((line, at) => (
+      <ScriptLine
+        key={first + at}
+        index={first + at}
+        script={script}
+        line={line}
+        fontSize={fontSize}
+        lineHeight={lineHeight}
+        {...marksIn(line, marks)}
+      />
+    ))
   return (
-    <GestureDetector gesture={gesture}>
-      <View style={StyleSheet.absoluteFill} collapsable={false}>
-        <Animated.View style={[styles.layer, moved]}>
-          {lines.slice(first, centre + 2 * linesInView).map((line, at) => (
-            <ScriptLine
-              key={first + at}
-              index={first + at}
-              script={script}
-              line={line}
-              fontSize={fontSize}
-              lineHeight={lineHeight}
-              {...marksIn(line, marks)}
-            />
-          ))}
-        </Animated.View>
-      </View>
-    </GestureDetector>
+    <NearLines value={nearLines}>
+      <ScriptLayer
+        script={script}
+        lines={lines}
+        geometry={geometry}
+        position={position}
+        isRunning={state === 'running'}
+        onDrag={onDrag}
+        onTapSentence={onTapSentence}>
+        {NEAR_LINES_SLOT}
+      </ScriptLayer>
+    </NearLines>
   )
 }
 
-const styles = StyleSheet.create({
-  layer: {
-    flex: 1,
-    pointerEvents: 'none',
-    ...Platform.select({ web: { willChange: 'transform' } as object }),
-  },
-})
+function NearLinesSlot(): ReactNode {
+  return use(NearLines)
+}

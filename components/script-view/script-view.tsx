@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react'
+import { memo, useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { geometryOf } from './geometry'
 import { ScriptLines, type ScriptLinesProps } from './script-lines'
@@ -17,7 +17,10 @@ export function ScriptView({ readingShare, ...props }: ScriptViewProps): ReactEl
   const fontSize = useSettings((settings) => settings.fontSize)
   const lineSpacing = useSettings((settings) => settings.lineSpacing)
   const isMirrored = useSettings((settings) => settings.mirror)
-  const geometry = size && geometryOf(size, { fontSize, lineSpacing }, readingShare)
+  const geometry = useMemo(
+    () => size && geometryOf(size, { fontSize, lineSpacing }, readingShare),
+    [size, fontSize, lineSpacing, readingShare]
+  )
 
   return (
     <View
@@ -29,15 +32,16 @@ export function ScriptView({ readingShare, ...props }: ScriptViewProps): ReactEl
       {geometry && (
         <>
           <ScriptLines geometry={geometry} {...props} />
-          <View
-            testID="reading-line"
-            style={[styles.notch, { top: geometry.readingTop + geometry.lineHeight / 2 - NOTCH }]}
-          />
+          <Notch middle={geometry.readingTop + geometry.lineHeight / 2} />
         </>
       )}
     </View>
   )
 }
+
+const Notch = memo(function Notch({ middle }: { middle: number }): ReactElement {
+  return <View testID="reading-line" style={[styles.notch, { top: middle - NOTCH }]} />
+})
 
 const NOTCH = 8
 

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router'
 import Captions from 'lucide-react-native/icons/captions'
-import { useState, type ReactElement } from 'react'
+import { memo, useState, type ReactElement } from 'react'
 import { CueRow } from './cue-row'
 import { EditCueSheet, ShiftSheet } from './cue-sheets'
 import { NotFound } from '@/components/shell/not-found'
@@ -20,31 +20,19 @@ export function DraftScreen(): ReactElement {
   const draft = drafts.useItems((list) => list.items.find((item) => item.id === id))
   const [open, setOpen] = useState<number | 'shift' | null>(null)
   if (!draft) return <NotFound />
-  const button = { style: flex.grow, disabled: draft.cues.length === 0 }
   return (
     <>
       <PageList
         data={draft.cues}
-        initialNumToRender={5}
+        initialNumToRender={4}
         keyExtractor={(_, index) => String(index)}
         ListHeaderComponent={
-          <Card title={draft.scriptTitle}>
-            <Text variant="note">{text.reminder}</Text>
-            <Row variant="wrap">
-              <Button
-                {...button}
-                variant="primary"
-                label={text.exportSrt}
-                onPress={() => exportDraft(draft, 'srt')}
-              />
-              <Button
-                {...button}
-                label={text.exportTxt}
-                onPress={() => exportDraft(draft, 'txt')}
-              />
-              <Button {...button} label={text.shift} onPress={() => setOpen('shift')} />
-            </Row>
-          </Card>
+          <DraftHeader
+            id={id}
+            title={draft.scriptTitle}
+            isEmpty={draft.cues.length === 0}
+            onOpen={setOpen}
+          />
         }
         ListEmptyComponent={
           <EmptyState icon={Captions} title={text.noCuesTitle} message={text.noCuesMessage} />
@@ -54,7 +42,7 @@ export function DraftScreen(): ReactElement {
             draftId={id}
             index={index}
             cue={item}
-            next={draft.cues[index + 1]}
+            isLast={index === draft.cues.length - 1}
             onEdit={setOpen}
           />
         )}
@@ -66,3 +54,36 @@ export function DraftScreen(): ReactElement {
     </>
   )
 }
+
+const DraftHeader = memo(function DraftHeader({
+  id,
+  title,
+  isEmpty,
+  onOpen,
+}: {
+  id: string
+  title: string
+  isEmpty: boolean
+  onOpen(sheet: 'shift'): void
+}): ReactElement {
+  const button = { style: flex.grow, disabled: isEmpty }
+  function exportAs(format: 'srt' | 'txt'): void {
+    const draft = drafts.find(id)
+    if (draft) void exportDraft(draft, format)
+  }
+  return (
+    <Card title={title}>
+      <Text variant="note">{text.reminder}</Text>
+      <Row variant="wrap">
+        <Button
+          {...button}
+          variant="primary"
+          label={text.exportSrt}
+          onPress={() => exportAs('srt')}
+        />
+        <Button {...button} label={text.exportTxt} onPress={() => exportAs('txt')} />
+        <Button {...button} label={text.shift} onPress={() => onOpen('shift')} />
+      </Row>
+    </Card>
+  )
+})

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
 import { flex } from './row'
 import { Text } from './text'
@@ -12,7 +12,12 @@ type Props = TextInputProps & {
   variant?: 'line' | 'search' | 'page'
 }
 
-export function Field({ label, error, variant = 'line', ...props }: Props): ReactElement {
+export const Field = memo(function Field({
+  label,
+  error,
+  variant = 'line',
+  ...props
+}: Props): ReactElement {
   const palette = usePalette()
   const colors = {
     color: palette.text,
@@ -37,7 +42,7 @@ export function Field({ label, error, variant = 'line', ...props }: Props): Reac
       ) : null}
     </View>
   )
-}
+})
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs },

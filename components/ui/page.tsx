@@ -21,7 +21,7 @@ export function PageList<Item>(props: FlatListProps<Item>): ReactElement {
       {...usePageProps(SPACE.sm)}
       initialNumToRender={8}
       maxToRenderPerBatch={4}
-      windowSize={5}
+      windowSize={3}
       {...props}
     />
   )
