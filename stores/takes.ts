@@ -90,7 +90,9 @@ export async function convertTake(take: KeptTake): Promise<KeptTake> {
     if (!isWhole) throw new Error('The copy differs from the original')
     const converted = { ...take, fileName: `${base}.mp4`, bytes: await files.size(partial) }
     await files.move(partial, takeFile(converted))
-    if (await takes.put(converted)) await files.remove(takeFile(take)).catch(() => {})
+    // The original goes first, since on a full disk the record needs its room.
+    await files.remove(takeFile(take)).catch(() => {})
+    await takes.put(converted)
     return converted
   } catch {
     await files.remove(partial).catch(() => {})
@@ -115,6 +117,7 @@ export async function discardTake(take: KeptTake): Promise<void> {
 
 /** At launch: every playable file that no take lists becomes one. */
 export async function rescueTakes(): Promise<void> {
+  await finishConversions().catch(() => {})
   const listed = new Set(
     takes
       .all()
@@ -148,6 +151,18 @@ export async function rescueTakes(): Promise<void> {
   for (const { id } of lost) await takes.remove(id)
   if (rescued > 0) showToast(strings.takes.recovered(rescued))
   else if (lost.length > 0) showError(strings.camera.stops['nothing-saved'])
+}
+
+/** An MP4 gets its name only once it has checked out, so it stands in for a QuickTime namesake. */
+async function finishConversions(): Promise<void> {
+  const names = await files.list('takes')
+  for (const name of names.filter((other) => extensionOf(other) === 'mp4')) {
+    const original = `${baseNameOf(name)}.mov`
+    if (names.includes(original)) await files.remove({ folder: 'takes', name: original })
+    const take = takes.all().find(({ fileName }) => fileName === original)
+    if (!take) continue
+    await takes.put({ ...take, fileName: name, bytes: await files.size({ folder: 'takes', name }) })
+  }
 }
 
 async function check(file: FileRef): Promise<Probe> {
