@@ -36,16 +36,17 @@ export function collection<Item extends { id: string }>(
   }
 }
 
-/** A record of which there is one. It lives in the first numbered slot that is not unreadable. */
+/** A record of which there is one. It takes a new numbered slot rather than an unreadable one. */
 export function single<Item>(kind: RecordKind, schema: z.ZodType<Item>): Single<Item> {
   let key = keyOf(kind, 1)
   return {
     async load() {
       const read = await readAll(kind, schema)
-      let slot = 1
-      while (read.get(keyOf(kind, slot)) === null) slot++
-      key = keyOf(kind, slot)
-      return { value: read.get(key) ?? null, unreadable: slot - 1 }
+      const keys = Array.from({ length: read.size + 1 }, (_, at) => keyOf(kind, at + 1))
+      // A slot that failed only once can be read again, but the later slot holds the newer value.
+      key = keys.findLast((slot) => read.get(slot)) ?? keys.find((slot) => !read.has(slot))!
+      const unreadable = [...read.values()].filter((item) => item === null).length
+      return { value: read.get(key) ?? null, unreadable }
     },
     save: (item) => (item === null ? AsyncStorage.removeItem(key) : write(key, item)),
   }
