@@ -92,6 +92,7 @@ describe('remux', () => {
   })
 
   test('sound that cannot be copied rejects rather than make a silent file', async () => {
+    jest.spyOn(console, 'warn').mockImplementationOnce(() => {})
     const source = sourceOf(made('in.mov', `${PICTURE} ${SOUND} ${CODECS.h264} -c:a adpcm_ima_qt`))
     await expect(remux(source, sinkTo(at('out.mp4')), () => {})).rejects.toThrow('cannot be copied')
   })
