@@ -1,6 +1,6 @@
 import { extendChains, originAt, rate, type Link } from './chains'
 import type { Unit } from './language'
-import { findMatches, HEARD_MEMORY } from './matches'
+import { findMatches, HEARD_MEMORY, WINDOW_AHEAD } from './matches'
 import type { ScriptIndex, Wordings } from './script-index'
 import type { Token } from '@/lib/script/tokens'
 import { EMPTY_TRANSCRIPT, restatedCount, revise } from '@/lib/speech/transcript'
@@ -38,7 +38,8 @@ export class Aligner {
       // A long result can carry the reader out of the cursor's window before the cursor moves.
       const links = this.history[at]
       const centre = at - shared > LONG_RESULT ? links[0].position : cursor
-      const matches = findMatches(this.index, corrections, this.heard, centre)
+      const lead = links.find((link) => link.position >= centre + WINDOW_AHEAD)?.position
+      const matches = findMatches(this.index, corrections, this.heard, centre, lead)
       this.history.push(
         extendChains(this.index, links, matches, {
           heardCount: this.closedCount + at + 1,

@@ -11,18 +11,23 @@ export type Match = Stretch & {
 }
 
 const WINDOW_BEHIND = 60
-const WINDOW_AHEAD = 200
+export const WINDOW_AHEAD = 200
 const WINDOW = WINDOW_BEHIND + WINDOW_AHEAD
 export const HEARD_MEMORY = 100
+const LEAD_WINDOW = 16
 const FAR_MATCHES = 3
 const MAX_JOINED_WORDS = 4
 
-/** Finds the matches that end at the last heard token: any kind nearby, exact pairs anywhere. */
+/**
+ * Finds the matches that end at the last heard token: exact pairs anywhere, and any kind near the
+ * cursor or just after `lead`, the likeliest place beyond the cursor's window.
+ */
 export function findMatches(
   index: ScriptIndex,
   corrections: Wordings,
   heard: Unit[],
-  cursor: number
+  cursor: number,
+  lead: number | undefined
 ): Match[] {
   const first = cursor - WINDOW_BEHIND
   const last = cursor + WINDOW_AHEAD
@@ -44,17 +49,22 @@ export function findMatches(
   ): void => {
     for (const from of starts) matches.push({ from, to: from + size, length, kind, evidence })
   }
-  const near = (starts: number[] | undefined): number[] =>
-    starts ? starts.slice(rank(starts, first), rank(starts, last)) : []
+  const within = <Item>(items: Item[] | undefined, startOf: (item: Item) => number): Item[] => {
+    if (!items) return []
+    const below = (limit: number): number =>
+      countBelow(items.length, (at) => startOf(items[at]), limit)
+    const nearby = items.slice(below(first), below(last))
+    return lead === undefined
+      ? nearby
+      : nearby.concat(items.slice(below(lead), below(lead + LEAD_WINDOW)))
+  }
+  const near = (starts: number[] | undefined): number[] => within(starts, (start) => start)
   const addWordings = (
     stretches: Stretch[] | undefined,
     length: number,
     kind: Match['kind']
   ): void => {
-    if (!stretches) return
-    const below = (limit: number): number =>
-      countBelow(stretches.length, (at) => stretches[at].from, limit)
-    const nearby = stretches.slice(below(first), below(last))
+    const nearby = within(stretches, (stretch) => stretch.from)
     for (const { from, to } of nearby) {
       // A longer wording must outweigh its own tokens, matched one by one.
       const tokens =

@@ -10,6 +10,8 @@ type Mishearing = Suggestion & Stretch & { times: number }
 
 const MAX_SUGGESTIONS = 3
 const MAX_TOKENS = 5
+/** A reader this loose is choosing other words, not being misheard. */
+const PARAPHRASING = 0.35
 const MAX_KEPT = 200
 /** Characters that carry grammar or are too common to mark a name. Model-written. */
 const COMMON = `的一是不了在人有我他這個們中來上大為和到以說時要就出會可也你對生能而子那得於着下自之年過後作裏
@@ -58,6 +60,7 @@ export class Mishearings {
   }
 
   private note(before: Link, after: Link, aligner: Aligner): void {
+    if (before.looseness > PARAPHRASING) return
     const { script, units } = this.index
     const { text, tokens } = aligner.transcript
     let [from, to] = [before.position, after.match!.from]
@@ -90,6 +93,8 @@ export class Mishearings {
   private rank({ heard, text, from, to, times }: Mishearing, everyday: Set<string>): number {
     const { script, units, language } = this.index
     if (/[^\p{L}' ’-]/u.test(text + heard) || findText(this.index, heard).length > 0) return 0
+    const [said, meant] = [normalize(heard), normalize(text)]
+    if (said.startsWith(meant) || meant.startsWith(said)) return 0
     const recurrences = findText(this.index, text).length + times - 1
     if (!units[from].isWord) {
       return units.slice(from, to).some(({ key }) => everyday.has(key)) ? 0 : recurrences

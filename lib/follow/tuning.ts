@@ -25,7 +25,7 @@ export const TUNING = {
   leniencyRate: 0.11,
 
   /** Speech that is not in the script costs this much at most, however long it runs. */
-  aside: 4,
+  aside: 3.8,
 
   skip: 3.4,
   skipDistance: 1,
@@ -44,9 +44,9 @@ export const TUNING = {
   /** The odds that the cursor needs before it moves: `caution × ln(distance ÷ easyStep)`. */
   caution: 1.1,
   easyStep: 1.5,
-  maxCaution: 3,
+  maxCaution: 3.4,
   supportDecay: 0.23,
 
-  beamWidth: 16,
-  beamMargin: 13,
+  beamWidth: 32,
+  beamMargin: 11.5,
 }
