@@ -79,7 +79,7 @@ export function shareReferenceAudio(audio: ReferenceAudio): Promise<void> {
 }
 
 export function deleteReferenceAudio(): Promise<void> {
-  return replaceWith(null).catch(() => showError(strings.errors.deleteFailed))
+  return replaceWith(null)
 }
 
 function enqueue(step: () => Promise<void>): Promise<void> {
@@ -154,8 +154,10 @@ async function end(): Promise<void> {
 async function replaceWith(saved: ReferenceAudio | null): Promise<void> {
   const old = useReferenceAudio.getState().saved
   useReferenceAudio.setState({ saved })
-  const isStored = await persist('reference-audio', () => referenceAudioRecord.save(saved))
-  if (old && isStored) await files.remove(referenceFile(old))
+  await persist('reference-audio', async () => {
+    await referenceAudioRecord.save(saved)
+    if (old) await files.remove(referenceFile(old))
+  })
 }
 
 async function isFull(): Promise<boolean> {
