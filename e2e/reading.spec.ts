@@ -241,3 +241,13 @@ function cursorOnScreen() {
     isNextLineInView: y + 1.45 * lineHeight <= find('script-view')!.getBoundingClientRect().bottom,
   }
 }
+
+test('a tap on mirrored text chooses the sentence under the finger', async ({ app, page }) => {
+  await app.open('/prompter', {
+    scripts: [{ body: '早晨啊。再見啦。' }],
+    settings: { mirror: true },
+  })
+  const { x, y, width, height } = (await page.getByTestId('shade-ahead').boundingBox())!
+  await page.mouse.click(x + width / 2, y + height / 2)
+  await app.expectShaded('current', '再見啦。')
+})

@@ -22,7 +22,13 @@ const DATA = {
   ],
 }
 
-const SIZES = { small: [320, 568], phone: [390, 844], landscape: [844, 390], tablet: [820, 1180] }
+const SIZES = {
+  small: [320, 568],
+  phone: [390, 844],
+  landscape: [844, 390],
+  tablet: [820, 1180],
+  'large-text': [390, 844],
+}
 
 async function tour(app: App, look: (name: string) => Promise<void>) {
   const { page } = app
@@ -78,6 +84,20 @@ function smallOrClippedTargets() {
     .map(({ name }) => name)
 }
 
+/** A browser has no system text size, so this scales the interface's text as a phone would. */
+function enlargeText() {
+  const texts = document.querySelectorAll<HTMLElement>(
+    '[dir=auto]:not([data-testid=script-line]):not([data-large])'
+  )
+  for (const text of texts) {
+    const { fontSize, lineHeight } = getComputedStyle(text)
+    if (text.closest('[role=tab]')) continue
+    text.dataset.large = 'true'
+    text.style.fontSize = `${parseFloat(fontSize) * 1.4}px`
+    text.style.lineHeight = `${parseFloat(lineHeight) * 1.4}px`
+  }
+}
+
 // With SCREENSHOTS=<folder> every size runs in both themes, and each screen is saved there.
 const folder = process.env.SCREENSHOTS
 const runs = folder
@@ -98,6 +118,7 @@ for (const [size, colorScheme] of runs) {
     await tour(app, async (name) => {
       await page.getByRole('button').or(page.getByRole('tab')).first().waitFor()
       const { violations } = await new AxeBuilder({ page }).analyze()
+      if (size === 'large-text') await page.evaluate(enlargeText)
       if (folder) await page.screenshot({ path: `${folder}/${size}-${colorScheme}-${name}.png` })
       const serious = violations.filter(
         ({ impact }) => impact === 'serious' || impact === 'critical'

@@ -138,7 +138,6 @@ export const strings = {
     close: 'Close camera',
     record: 'Record',
     finishRecording: 'Finish recording',
-    recordingTime: 'Recording time',
     recordingMark: 'Recording',
     rehearse: 'Rehearse',
     pauseReading: 'Pause reading',
