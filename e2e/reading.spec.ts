@@ -248,6 +248,7 @@ test('a tap on mirrored text chooses the sentence under the finger', async ({ ap
     settings: { mirror: true },
   })
   const { x, y, width, height } = (await page.getByTestId('shade-ahead').boundingBox())!
+  expect(x + width / 2).toBeLessThan(page.viewportSize()!.width / 2)
   await page.mouse.click(x + width / 2, y + height / 2)
   await app.expectShaded('current', '再見啦。')
 })

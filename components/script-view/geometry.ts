@@ -1,6 +1,9 @@
 import { clamp } from '@/lib/collections'
+import type { Settings } from '@/lib/model'
 
 export type Geometry = {
+  width: number
+  isMirrored: boolean
   fontSize: number
   lineHeight: number
   emsPerLine: number
@@ -18,12 +21,14 @@ const WIDTH_MARGIN = 0.98
 
 export function geometryOf(
   { width, height }: { width: number; height: number },
-  { fontSize: wanted, lineSpacing }: { fontSize: number; lineSpacing: number },
+  { fontSize: wanted, lineSpacing, mirror }: Pick<Settings, 'fontSize' | 'lineSpacing' | 'mirror'>,
   readingShare: number
 ): Geometry {
   const fontSize = Math.max(1, Math.min(wanted, Math.floor(height / LEAST_LINES / lineSpacing)))
   const lineHeight = Math.round(fontSize * lineSpacing)
   return {
+    width,
+    isMirrored: mirror,
     fontSize,
     lineHeight,
     emsPerLine: ((width - 2 * GUTTER) / fontSize) * WIDTH_MARGIN,

@@ -30,13 +30,14 @@ type Props = {
 export const ScriptLayer = memo(function ScriptLayer({
   script,
   lines,
-  geometry: { fontSize, lineHeight, readingTop },
+  geometry,
   position,
   isRunning,
   onDrag,
   onTapSentence,
   children,
 }: Props): ReactElement {
+  const { width, isMirrored, fontSize, lineHeight, readingTop } = geometry
   const wasDragged = useSharedValue(false)
   useAnimatedReaction(
     () => (wasDragged.get() && !isRunning ? Math.round(position.get()) : null),
@@ -62,15 +63,15 @@ export const ScriptLayer = memo(function ScriptLayer({
       .runOnJS(true)
       .onEnd(({ x, y }) => {
         const line = lines[Math.floor(position.get() + (y - readingTop) / lineHeight)]
-        if (line)
-          onTapSentence?.(
-            sentenceAround(script, offsetInLine(script.body, line, (x - GUTTER) / fontSize))
-          )
+        const ems = ((isMirrored ? width - x : x) - GUTTER) / fontSize
+        if (line) onTapSentence?.(sentenceAround(script, offsetInLine(script.body, line, ems)))
       })
     return Gesture.Race(drag, tap)
   }, [
     script,
     lines,
+    width,
+    isMirrored,
     fontSize,
     lineHeight,
     readingTop,
@@ -80,8 +81,12 @@ export const ScriptLayer = memo(function ScriptLayer({
     onTapSentence,
   ])
 
+  // The mirror lies inside the touched view, since platforms disagree on a flipped view's coordinates.
   const moved = useAnimatedStyle(() => ({
-    transform: [{ translateY: readingTop - position.get() * lineHeight }],
+    transform: [
+      { translateY: readingTop - position.get() * lineHeight },
+      { scaleX: isMirrored ? -1 : 1 },
+    ],
   }))
 
   return (

@@ -1,6 +1,6 @@
 import { memo, useMemo, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { geometryOf } from './geometry'
+import { geometryOf, type Geometry } from './geometry'
 import { ScriptLines, type ScriptLinesProps } from './script-lines'
 import { strings } from '@/lib/strings'
 import { PALETTES } from '@/lib/theme'
@@ -16,10 +16,10 @@ export function ScriptView({ readingShare, ...props }: ScriptViewProps): ReactEl
   const [size, setSize] = useState<{ width: number; height: number } | null>(null)
   const fontSize = useSettings((settings) => settings.fontSize)
   const lineSpacing = useSettings((settings) => settings.lineSpacing)
-  const isMirrored = useSettings((settings) => settings.mirror)
+  const mirror = useSettings((settings) => settings.mirror)
   const geometry = useMemo(
-    () => size && geometryOf(size, { fontSize, lineSpacing }, readingShare),
-    [size, fontSize, lineSpacing, readingShare]
+    () => size && geometryOf(size, { fontSize, lineSpacing, mirror }, readingShare),
+    [size, fontSize, lineSpacing, mirror, readingShare]
   )
 
   return (
@@ -27,30 +27,36 @@ export function ScriptView({ readingShare, ...props }: ScriptViewProps): ReactEl
       testID="script-view"
       role="region"
       aria-label={strings.prompter.script}
-      style={[styles.view, isMirrored && styles.mirrored]}
+      style={styles.view}
       onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}>
       {geometry && (
         <>
           <ScriptLines geometry={geometry} {...props} />
-          <Notch middle={geometry.readingTop + geometry.lineHeight / 2} />
+          <Notch geometry={geometry} />
         </>
       )}
     </View>
   )
 }
 
-const Notch = memo(function Notch({ middle }: { middle: number }): ReactElement {
-  return <View testID="reading-line" style={[styles.notch, { top: middle - NOTCH }]} />
+const Notch = memo(function Notch({ geometry }: { geometry: Geometry }): ReactElement {
+  const top = geometry.readingTop + geometry.lineHeight / 2 - NOTCH
+  return (
+    <View
+      testID="reading-line"
+      style={[styles.notch, { top }, geometry.isMirrored ? styles.right : styles.left]}
+    />
+  )
 })
 
 const NOTCH = 8
 
 const styles = StyleSheet.create({
   view: { flex: 1, overflow: 'hidden' },
-  mirrored: { transform: [{ scaleX: -1 }] },
+  left: { left: 2 },
+  right: { right: 2, transform: [{ scaleX: -1 }] },
   notch: {
     position: 'absolute',
-    left: 2,
     borderTopWidth: NOTCH,
     borderBottomWidth: NOTCH,
     borderLeftWidth: 1.4 * NOTCH,
