@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { parseChinese, spellChinese } from './chinese-numbers'
 import { parseEnglish, spellEnglish } from './english-numbers'
 

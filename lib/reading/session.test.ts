@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { findSentenceAgain } from './carry-over'
 import { ReadingSession } from './session'
 import { parseScript } from '@/lib/script/parse'

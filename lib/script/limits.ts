@@ -20,7 +20,7 @@ export function cutToLength(text: string, length: number): string {
 }
 
 /** Line ends and byte-order marks must not count against the limit, or show as lines. */
-export function cleanBody(text: string): string {
+function cleanBody(text: string): string {
   return text.replace(/\r\n?/g, '\n').replace(/\ufeff/g, '')
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { breakLines } from './layout'
 import { countCharacters, fitEdit, titleError, withSuffix } from './limits'
 import { parseScript } from './parse'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { appendSpeech, clip, halve, merge } from './cues'
 import { formatTimecode, parseTimecode, readCueForm } from './editing'
 import { toSrt, toTxt } from './export'
