@@ -1,4 +1,4 @@
-import AxeBuilder from '@axe-core/playwright'
+import { AxeBuilder } from '@axe-core/playwright'
 import { DEMO_SCRIPT } from '../lib/reading/demo'
 import { expect, test, type App } from './support/app'
 

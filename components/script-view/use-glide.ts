@@ -26,6 +26,12 @@ const GLIDE = { duration: 420, easing: Easing.inOut(Easing.quad) }
 const LOOK_AHEAD_MS = 600
 const ON_COURSE_LINES = 1.5
 
+/** Linear, but an animation's first frame can be stamped before its start, and must not go back. */
+function steady(progress: number): number {
+  'worklet'
+  return Math.max(0, progress)
+}
+
 /** Which line, with its fraction, is on the reading line. It moves on the UI thread. */
 export function useGlide({
   lines,
@@ -51,7 +57,7 @@ export function useGlide({
     const characters = Math.ceil(LOOK_AHEAD_MS / msPerCharacter) + 1
     const cruise = withTiming(positionOf(lines, scrollingAt + characters), {
       duration: characters * msPerCharacter,
-      easing: Easing.linear,
+      easing: steady,
     })
     const isOnCourse = Math.abs(nearest - line) <= ON_COURSE_LINES
     position.set(
