@@ -1,11 +1,13 @@
 import { extendChains, originAt, rate, type Link } from './chains'
 import type { Unit } from './language'
-import { findMatches, HEARD_MEMORY, WINDOW_AHEAD } from './matches'
+import { findMatches, HEARD_MEMORY } from './matches'
+import { scopeAround } from './scope'
 import type { ScriptIndex, Wordings } from './script-index'
 import type { Token } from '@/lib/script/tokens'
 import { EMPTY_TRANSCRIPT, restatedCount, revise } from '@/lib/speech/transcript'
 
 const LONG_RESULT = 32
+const PLAIN_RULE_TOKENS = 12
 
 /** Aligns the current utterance with the script, redoing only the tokens that a result changes. */
 export class Aligner {
@@ -38,8 +40,8 @@ export class Aligner {
       // A long result can carry the reader out of the cursor's window before the cursor moves.
       const links = this.history[at]
       const centre = at - shared > LONG_RESULT ? links[0].position : cursor
-      const lead = links.find((link) => link.position >= centre + WINDOW_AHEAD)?.position
-      const matches = findMatches(this.index, corrections, this.heard, centre, lead)
+      const scope = scopeAround(centre, links, this.closedCount + at)
+      const matches = findMatches(this.index, corrections, this.heard, scope)
       this.history.push(
         extendChains(this.index, links, matches, {
           heardCount: this.closedCount + at + 1,
@@ -75,6 +77,16 @@ export class Aligner {
     this.transcript = EMPTY_TRANSCRIPT
     this.spent = []
     this.spentCount = 0
+  }
+
+  /** Whether a short utterance is word for word the text before `end`, and unlike that at `rival`. */
+  isVerbatim(end: number, rival: number): boolean {
+    const count = this.heard.length - this.carried
+    if (count < 2 || count > PLAIN_RULE_TOKENS) return false
+    const said = this.heard.slice(this.carried)
+    const fitting = (from: number): number =>
+      said.filter(({ key }, at) => key === this.index.units[from + at]?.key).length
+    return fitting(end - count) === count && fitting(rival) * 2 < count
   }
 
   /** Where a link's match ends among the utterance's tokens; zero or less for earlier ones. */

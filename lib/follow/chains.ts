@@ -25,7 +25,8 @@ export type Link = {
 export type Moment = { heardCount: number; pausedAt: number; cursor: number }
 
 const MAX_SUPPORT = 8
-const MAX_SLIP = 3
+const MAX_SLIP = 2
+const ASIDE_TOKENS = 6
 
 export function originAt(position: number, heardCount: number): Link {
   return {
@@ -89,16 +90,14 @@ export function extendChains(
         const unread = link.position === sentence.from ? 0 : sentence.to - link.position
         const leaving = Math.min(TUNING.maxLeaving, offEdge * unread)
         const skipping = skip + TUNING.skipDistance * Math.log(passed) + leaving
-        moving = Math.min(dropped * passed, skipping)
+        const afterAside =
+          TUNING.skipAfterAside * strictness * Math.min(1, unmatched / ASIDE_TOKENS)
+        moving = Math.min(dropped * passed, skipping) + afterAside + TUNING.slipBeforeMove
       } else if (passed < 0) {
         moving = TUNING.repeat + TUNING.repeatDistance * Math.log(-passed) + entering
       }
-      const straying =
-        TUNING.followOn +
-        waitingCost(link, unmatched) +
-        Math.min(moving, resuming) +
-        (passed > 0 ? TUNING.slipBeforeMove : 0)
-      const total = link.score - Math.min(reading, straying)
+      const straying = TUNING.followOn + waitingCost(link, unmatched) + Math.min(moving, resuming)
+      const total = link.score - Math.min(reading, straying) - TUNING.looseMatch * link.looseness
       if (total <= score) continue
       score = total
       previous = link
@@ -129,7 +128,14 @@ export function extendChains(
     floor = Math.max(floor, score - TUNING.beamMargin)
   }
 
-  return [...fresh.values(), ...kept]
+  // Links that wait out an aside lose no more odds, and would fill the beam for good.
+  let waiting = 0
+  const older = kept.filter(
+    (link) =>
+      waitingCost(link, heardCount - link.heardCount) < TUNING.aside ||
+      ++waiting <= TUNING.beamWaiting
+  )
+  return [...fresh.values(), ...older]
     .filter((link) => link.odds >= floor)
     .sort(byOdds)
     .slice(0, TUNING.beamWidth)

@@ -1,6 +1,6 @@
 export const HAN_DIGITS = '零一二三四五六七八九'
 
-const DIGIT_VALUES: Record<string, number> = {
+export const DIGIT_VALUES: Record<string, number> = {
   ...Object.fromEntries([...HAN_DIGITS].map((char, value) => [char, value])),
   〇: 0,
   兩: 2,

@@ -2,9 +2,11 @@ import { Aligner } from './aligner'
 import { oddsAtOrPast, type Link } from './chains'
 import { Coverage } from './coverage'
 import { Mishearings, type Suggestion } from './mishearings'
+import { WINDOW_AHEAD } from './scope'
 import type { ScriptIndex } from './script-index'
 import { TermHelp } from './term-help'
 import { TUNING } from './tuning'
+import { clamp } from '@/lib/collections'
 import type { TermInput } from '@/lib/model'
 
 const MIN_MATCH = 4
@@ -45,7 +47,9 @@ export class Follower {
   hear(text: string, cursor: number): number | null {
     const links = this.aligner.align(text, this.termHelp.corrections, cursor)
     this.best = links[0]
-    const link = links.find((candidate) => this.isSure(candidate, links, cursor))
+    const link =
+      links.find((ahead) => ahead.position > cursor && this.isSure(ahead, links, cursor)) ??
+      (links[0].position <= cursor && this.isLongEnough(links[0], cursor) ? links[0] : null)
     if (!link) return null
     this.credit(link)
     return link.position
@@ -82,14 +86,21 @@ export class Follower {
 
   private isSure(link: Link, links: Link[], cursor: number): boolean {
     if (!this.isLongEnough(link, cursor)) return false
-    if (link.position <= cursor) return link === links[0]
     const distance = link.position - cursor
-    const needed = Math.min(
-      TUNING.maxCaution,
-      TUNING.caution * Math.log(distance / TUNING.easyStep)
-    )
+    const needed =
+      clamp(TUNING.caution * Math.log(distance / TUNING.easyStep), 0, TUNING.maxCaution) +
+      (distance > WINDOW_AHEAD ? TUNING.farCaution : 0)
+    const odds = oddsAtOrPast(links, link.position - Math.min(LEEWAY, distance - 1))
+    return odds >= needed || this.meetsPlainRule(link, links, cursor)
+  }
+
+  /** The spec's rule is the floor: a match in its window needs no odds if nothing speaks against it. */
+  private meetsPlainRule(link: Link, links: Link[], cursor: number): boolean {
+    const { sizeBefore } = this.index
     return (
-      oddsAtOrPast(links, link.position - Math.min(LEEWAY, distance - 1)) >= Math.max(0, needed)
+      sizeBefore[link.position] - sizeBefore[cursor] <= WINDOW_AHEAD &&
+      link === links.find((other) => this.aligner.endOf(other) > 0) &&
+      this.aligner.isVerbatim(link.position, cursor)
     )
   }
 

@@ -1,21 +1,29 @@
 import { doubleMetaphone } from 'double-metaphone'
-import { HAN_DIGITS } from './chinese-numbers'
+import { DIGIT_VALUES, HAN_DIGITS } from './chinese-numbers'
+import { commonWordsOf } from './common-words'
 import { addTo } from '@/lib/collections'
 import type { Locale } from '@/lib/model'
 import type { Token } from '@/lib/script/tokens'
 
 /** What a token is compared by: one key for all its written forms, and every way it can sound. */
-export type Unit = { key: string; sounds: readonly string[]; isWord: boolean }
+export type Unit = {
+  key: string
+  sounds: readonly string[]
+  isWord: boolean
+  /** Its place among the language's commonest tokens, from 1, or infinity. */
+  rank: number
+}
 
 export type Language = { locale: Locale; unitOf(token: Token): Unit }
 
 type Table = Record<string, string>
 
-const NUMERAL_FORMS: Table = {
-  ...Object.fromEntries([...HAN_DIGITS].entries()),
-  〇: '零',
-  两: '二',
-}
+const NUMERAL_FORMS: Table = Object.fromEntries(
+  Object.entries(DIGIT_VALUES).flatMap(([form, value]) => [
+    [form, HAN_DIGITS[value]],
+    [value, HAN_DIGITS[value]],
+  ])
+)
 const WORD_SOUND_LENGTH = 4
 
 let loaded: Language | null = null
@@ -31,14 +39,18 @@ function createLanguage(locale: Locale): Language {
   const readings = invert(soundTableOf(locale))
   const units = new Map<string, Unit>()
 
-  function createUnit({ key, isWord }: Token): Unit {
+  const formOf = (key: string): string => forms[key] ?? key
+  const fold = (key: string): string => (isChinese && NUMERAL_FORMS[formOf(key)]) || formOf(key)
+  const commonest = commonWordsOf(locale).map(fold)
+
+  function createUnit({ key: written, isWord }: Token): Unit {
+    const key = fold(written)
+    const rank = commonest.indexOf(key) + 1 || Infinity
     if (isWord) {
       const sound = doubleMetaphone(key)[0].slice(0, WORD_SOUND_LENGTH)
-      return { key, isWord, sounds: sound.length > 1 ? [sound] : [] }
+      return { key, isWord, rank, sounds: sound.length > 1 ? [sound] : [] }
     }
-    const form = forms[key] ?? key
-    const folded = (isChinese && NUMERAL_FORMS[form]) || form
-    return { key: folded, isWord, sounds: readings.get(form) ?? readings.get(folded) ?? [] }
+    return { key, isWord, rank, sounds: readings.get(formOf(written)) ?? readings.get(key) ?? [] }
   }
 
   return {

@@ -1,4 +1,5 @@
 import type { Unit } from './language'
+import { WINDOW, WINDOW_AHEAD, within, type Scope } from './scope'
 import type { ScriptIndex, Stretch, Wordings } from './script-index'
 import { TUNING } from './tuning'
 import { countBelow } from '@/lib/collections'
@@ -10,77 +11,45 @@ export type Match = Stretch & {
   evidence: number
 }
 
-const WINDOW_BEHIND = 60
-export const WINDOW_AHEAD = 200
-const WINDOW = WINDOW_BEHIND + WINDOW_AHEAD
 export const HEARD_MEMORY = 100
-const LEAD_WINDOW = 16
 const FAR_MATCHES = 3
 const MAX_JOINED_WORDS = 4
 
-/**
- * Finds the matches that end at the last heard token: exact pairs anywhere, and any kind near the
- * cursor or just after `lead`, the likeliest place beyond the cursor's window.
- */
+/** Finds the matches that end at the last heard token. */
 export function findMatches(
   index: ScriptIndex,
   corrections: Wordings,
   heard: Unit[],
-  cursor: number,
-  lead: number | undefined
+  scope: Scope
 ): Match[] {
-  const first = cursor - WINDOW_BEHIND
-  const last = cursor + WINDOW_AHEAD
   const unit = heard[heard.length - 1]
-  let heardLately = 0
-  for (let at = Math.max(0, heard.length - HEARD_MEMORY); at < heard.length - 1; at++) {
-    if (heard[at] === unit) heardLately++
-  }
-  const worth = (occurrences: number): number =>
-    TUNING.rarity *
-    Math.log(1 + WINDOW / (occurrences + TUNING.heardWeight * heardLately + TUNING.smoothing))
+  const worth = worthIn(scope, heard)
+  const bonus = unit.isWord ? TUNING.wordBonus : 0
   const matches: Match[] = []
-  const add = (
-    starts: number[],
-    size: number,
-    length: number,
-    kind: Match['kind'],
-    evidence: number
-  ): void => {
+  const near = (starts: number[] | undefined): number[] => within(scope, starts, (start) => start)
+
+  function add(starts: number[], size: number, match: Omit<Match, keyof Stretch>): void {
+    const { length, kind, evidence } = match
     for (const from of starts) matches.push({ from, to: from + size, length, kind, evidence })
   }
-  const within = <Item>(items: Item[] | undefined, startOf: (item: Item) => number): Item[] => {
-    if (!items) return []
-    const below = (limit: number): number =>
-      countBelow(items.length, (at) => startOf(items[at]), limit)
-    const nearby = items.slice(below(first), below(last))
-    return lead === undefined
-      ? nearby
-      : nearby.concat(items.slice(below(lead), below(lead + LEAD_WINDOW)))
-  }
-  const near = (starts: number[] | undefined): number[] => within(starts, (start) => start)
-  const addWordings = (
-    stretches: Stretch[] | undefined,
-    length: number,
-    kind: Match['kind']
-  ): void => {
-    const nearby = within(stretches, (stretch) => stretch.from)
+
+  function addWordings(all: Stretch[] | undefined, length: number, kind: Match['kind']): void {
+    const nearby = within(scope, all, (stretch) => stretch.from)
     for (const { from, to } of nearby) {
       // A longer wording must outweigh its own tokens, matched one by one.
-      const tokens =
-        kind === 'corrected' ? Math.max(length, to - from) : Math.min(length, to - from)
+      const tokens = (kind === 'corrected' ? Math.max : Math.min)(length, to - from)
       const evidence = worth(nearby.length) * tokens - TUNING.reworded
       matches.push({ from, to, length, kind, evidence })
     }
   }
 
-  const bonus = unit.isWord ? TUNING.wordBonus : 0
   const exact = near(index.byKey.get(unit.key))
-  add(exact, 1, 1, 'exact', worth(exact.length) + bonus)
+  add(exact, 1, { length: 1, kind: 'exact', evidence: worth(exact.length) + bonus })
   let alike: number[] = []
   for (const sound of unit.sounds) alike = alike.concat(near(index.bySound.get(sound)))
   alike = alike.filter((at) => index.units[at].key !== unit.key)
-  add(alike, 1, 1, 'sound', worth(exact.length + alike.length) - TUNING.bySound)
+  const bySound = worth(exact.length + alike.length) - TUNING.bySound
+  add(alike, 1, { length: 1, kind: 'sound', evidence: bySound })
 
   let key = ''
   let allWords = true
@@ -92,32 +61,41 @@ export function findMatches(
     addWordings(corrections.byKey.get(key), length, 'corrected')
     if (allWords) {
       // The same letters, spaced differently.
-      if (length > 1) add(near(index.byKey.get(key)), 1, length, 'exact', worth(1) + bonus)
-      if (length !== 2) add(near(index.byPair.get(key)), 2, length, 'exact', worth(1) + bonus)
+      const respaced = { length, kind: 'exact', evidence: worth(1) + bonus } as const
+      if (length > 1) add(near(index.byKey.get(key)), 1, respaced)
+      if (length !== 2) add(near(index.byPair.get(key)), 2, respaced)
     }
     const mayJoin = allWords && length < MAX_JOINED_WORDS
     if (!mayJoin && !index.wordings.endings.has(key) && !corrections.endings.has(key)) break
   }
 
-  const pairs = heard.length > 1 && index.byPair.get(heard[heard.length - 2].key + unit.key)
-  if (pairs) {
-    const [behind, ahead] = [rank(pairs, first), rank(pairs, last)]
-    const far = pairs
-      .slice(Math.max(0, behind - 1), behind)
-      .concat(pairs.slice(ahead, ahead + FAR_MATCHES))
+  if (scope.isSearching && heard.length > 1) {
+    const far = farPairs(scope, index.byPair.get(heard[heard.length - 2].key + unit.key) ?? [])
     const evidence = worth(exact.length + 1) + bonus
-    add(far, 2, 2, 'exact', 2 * evidence)
-    add(
-      far.map((from) => from + 1),
-      1,
-      1,
-      'exact',
-      evidence
-    )
+    const seconds = far.map((from) => from + 1)
+    add(far, 2, { length: 2, kind: 'exact', evidence: 2 * evidence })
+    add(seconds, 1, { length: 1, kind: 'exact', evidence })
   }
   return matches
 }
 
-function rank(positions: number[], limit: number): number {
-  return countBelow(positions.length, (at) => positions[at], limit)
+/** A token says more the rarer it is: in the window, in recent speech and in the language. */
+function worthIn({ window }: Scope, heard: Unit[]): (occurrences: number) => number {
+  const unit = heard[heard.length - 1]
+  let byChance = TUNING.smoothing + TUNING.commonWeight / (unit.rank + TUNING.commonShift)
+  for (let at = Math.max(0, heard.length - HEARD_MEMORY); at < heard.length - 1; at++) {
+    if (heard[at] === unit) byChance += TUNING.heardWeight
+  }
+  const scale = WINDOW / (window.to - window.from)
+  return (occurrences) => TUNING.rarity * Math.log(1 + WINDOW / (occurrences * scale + byChance))
+}
+
+/** The nearest of a pair's places on each side, beyond the reach of single tokens. */
+function farPairs({ centre, window }: Scope, starts: number[]): number[] {
+  const [behind, ahead] = [window.from, centre + WINDOW_AHEAD].map((limit) =>
+    countBelow(starts.length, (at) => starts[at], limit)
+  )
+  return starts
+    .slice(Math.max(0, behind - 1), behind)
+    .concat(starts.slice(ahead, ahead + FAR_MATCHES))
 }

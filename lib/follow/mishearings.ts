@@ -1,5 +1,6 @@
 import type { Aligner } from './aligner'
 import type { Link } from './chains'
+import { commonWordsOf } from './common-words'
 import { findText, type ScriptIndex, type Stretch } from './script-index'
 import { spokenFormsOf } from './spoken-forms'
 import { normalize } from '@/lib/script/tokens'
@@ -13,11 +14,6 @@ const MAX_TOKENS = 5
 /** A reader this loose is choosing other words, not being misheard. */
 const PARAPHRASING = 0.35
 const MAX_KEPT = 200
-/** Characters that carry grammar or are too common to mark a name. Model-written. */
-const COMMON = `的一是不了在人有我他這個們中來上大為和到以說時要就出會可也你對生能而子那得於着下自之年過後作裏
-用道所然家種事成多經麼去如都同現當沒動面起看定天分還進好小些樣她本前開但因只從想日者無力它與把十第此已使情性知全三又
-點正將兩間由問很最重並手應向頭被什二等或新己身果加月話回給位次再才先聽真做幾每太各四五六七八九零百千萬
-呀啊啦喇喎噃㗎嘅咗哋佢唔冇係喺嗰呢咁噉啲嘢嚟吓咩乜啫咋囉嘛嗎吧哦喔嘞咯添嘩哈`
 
 /** Collects the places where the reader said the script's words and the recogniser wrote others. */
 export class Mishearings {
@@ -42,13 +38,8 @@ export class Mishearings {
   suggest(): Suggestion[] {
     const { language } = this.index
     const everyday = new Set(
-      [
-        COMMON,
-        ...spokenFormsOf('zh-HK')
-          .flat(2)
-          .filter((form) => form.length === 1),
-      ]
-        .flatMap((text) => [...text])
+      [...commonWordsOf('zh-HK'), ...commonWordsOf('zh-TW'), ...spokenFormsOf('zh-HK').flat(2)]
+        .filter((form) => form.length === 1)
         .map((key) => language.unitOf({ key, start: 0, end: 0, isWord: false }).key)
     )
     return [...this.found.values()]

@@ -3,50 +3,60 @@
  */
 export const TUNING = {
   /** A match is worth `rarity × ln(window ÷ (its occurrences nearby + smoothing))`. */
-  rarity: 0.69,
-  smoothing: 0.67,
+  rarity: 0.73,
+  smoothing: 0.4,
   /** How much a token's occurrences in recent speech count, beside those in the script. */
-  heardWeight: 10,
+  heardWeight: 2.1,
+  /** A common token counts as `commonWeight ÷ (its rank + commonShift)` more occurrences. */
+  commonWeight: 300,
+  commonShift: 25,
   /** The second token of a pair says less than the first, since words come whole. */
-  followOn: 0.2,
-  wordBonus: 0.39,
-  bySound: 1,
-  reworded: 0.69,
+  followOn: 0.147,
+  wordBonus: 0.653,
+  bySound: 1.56,
+  reworded: 0.344,
 
   /** Between two matches that are in step. */
-  slip: 1.2,
-  misheard: 0.93,
-  inserted: 0.6,
-  dropped: 1.1,
+  slip: 0.905,
+  misheard: 1.07,
+  inserted: 0.578,
+  dropped: 1.16,
 
   /** Slips cost less for a reader who keeps making them, such as one who paraphrases. */
-  leniency: 0.86,
-  leniencyOfLoss: 0.5,
-  leniencyRate: 0.11,
+  leniency: 1.57,
+  leniencyOfLoss: 0.871,
+  leniencyRate: 0.0614,
+  /** Each match of such a reader is worth less, and the window grows by this many tokens. */
+  looseMatch: 0.261,
+  widening: 450,
 
   /** Speech that is not in the script costs this much at most, however long it runs. */
-  aside: 3.8,
+  aside: 3.43,
 
-  skip: 3.4,
-  skipDistance: 1,
-  /** Readers mostly skip when they draw breath. */
-  skipAfterPause: 2.2,
-  slipBeforeMove: 1.2,
-  repeat: 4.6,
+  skip: 3.49,
+  skipDistance: 0.968,
+  /** Readers mostly skip when they draw breath, and seldom out of an aside. */
+  skipAfterPause: 1.35,
+  skipAfterAside: 0.661,
+  slipBeforeMove: 1.21,
+  repeat: 5.43,
   repeatDistance: 0.94,
   /** Per token from the sentence's edge, when a skip leaves or enters one part-way. */
-  offEdge: 0.26,
-  maxEntering: 1.5,
-  maxLeaving: 3.5,
+  offEdge: 0.249,
+  maxEntering: 1.41,
+  maxLeaving: 3.9,
   /** Picking up at the cursor, wherever the reader was last heard. */
-  resume: 9,
+  resume: 11.7,
 
   /** The odds that the cursor needs before it moves: `caution × ln(distance ÷ easyStep)`. */
-  caution: 1.1,
-  easyStep: 1.5,
-  maxCaution: 3.4,
-  supportDecay: 0.23,
+  caution: 1.25,
+  easyStep: 1.1,
+  maxCaution: 4.29,
+  /** More for a move past the window, since a wrong one would lose the whole reading. */
+  farCaution: 1.6,
+  supportDecay: 0.227,
 
-  beamWidth: 32,
+  beamWidth: 24,
+  beamWaiting: 6,
   beamMargin: 11.5,
 }
