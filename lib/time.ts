@@ -6,3 +6,9 @@ export function now(): number {
 export function wait(ms: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, ms))
 }
+
+/** Resolves once the next frame has been drawn. */
+export async function afterFrame(): Promise<void> {
+  await new Promise(requestAnimationFrame)
+  await wait(0)
+}

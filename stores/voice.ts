@@ -12,6 +12,7 @@ import { DEMO_SPEECH } from '@/lib/reading/demo'
 import { needsRecognizer } from '@/lib/reading/microphone-policy'
 import type { ReadingSession } from '@/lib/reading/session'
 import { strings } from '@/lib/strings'
+import { afterFrame } from '@/lib/time'
 
 type Voice = {
   status: 'off' | 'starting' | 'listening'
@@ -83,11 +84,17 @@ function stopListening(): void {
 function onEvent(event: RecognizerEvent): void {
   if (event.type === 'error') return void onError(event.code)
   if (heardSession !== useReading.getState().session) return
-  const length = HEARD_LENGTH[useReading.getState().locale]
-  useVoice.setState({ heard: [...event.text.slice(-2 * length)].slice(-length).join('') })
+  showHeardSoon(event.text)
   if (active) watchForSilence()
   if (event.type === 'partial') return withSession((session) => session.partial(event.text))
   logSpeech({ ...event, text: withSession((session) => session.final(event.text)) ?? event.text })
+}
+
+/** The script answers within this frame, and the status line in the next. */
+function showHeardSoon(text: string): void {
+  const length = HEARD_LENGTH[useReading.getState().locale]
+  const heard = [...text.slice(-2 * length)].slice(-length).join('')
+  void afterFrame().then(() => useVoice.setState({ heard }))
 }
 
 async function onError(code: RecognizerError): Promise<void> {

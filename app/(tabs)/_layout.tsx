@@ -37,6 +37,8 @@ export default function TabsLayout(): ReactElement {
           options={{
             title,
             headerShown: name !== 'prompter',
+            // The Prompter draws nothing until it is opened, but its modules are slow to load.
+            lazy: name !== 'prompter',
             tabBarIcon: ({ color }) => <Icon color={color as string} size={22} aria-hidden />,
           }}
         />

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react'
-import { StyleSheet, Text } from 'react-native'
+import { Platform, StyleSheet, Text } from 'react-native'
 import { GUTTER } from './geometry'
 import type { ParsedScript } from '@/lib/script/parse'
 import type { Span } from '@/lib/script/sentences'
@@ -34,7 +34,12 @@ export const ScriptLine = memo(function ScriptLine({
       ellipsizeMode="clip"
       style={[
         styles.line,
-        { fontSize, lineHeight: box, top: index * lineHeight + (lineHeight - box) / 2 },
+        {
+          fontSize,
+          height: box,
+          lineHeight: box,
+          top: index * lineHeight + (lineHeight - box) / 2,
+        },
       ]}>
       {shadeLine(script, line, marks).map(({ text, shade }, at) => (
         <Text key={at} testID={`shade-${shade}`} style={styles[shade]}>
@@ -53,6 +58,8 @@ const styles = StyleSheet.create({
     fontFamily: SCRIPT_FONT,
     textAlign: 'left',
     userSelect: 'none',
+    // A browser then lays out only the line that changed.
+    ...Platform.select({ web: { contain: 'strict' } as object }),
   },
   behind: { color: STAGE.behind },
   matched: { color: STAGE.matched, backgroundColor: STAGE.matchedShade },

@@ -2,6 +2,7 @@ import {
   createContext,
   use,
   useCallback,
+  useDeferredValue,
   useMemo,
   useState,
   type ReactElement,
@@ -13,6 +14,7 @@ import { ScriptLine } from './script-line'
 import { useGlide } from './use-glide'
 import type { ReadingState } from '@/lib/reading/session'
 import { breakLines, lineAt } from '@/lib/script/layout'
+import { cutToLength } from '@/lib/script/limits'
 import { positionAt, type ParsedScript } from '@/lib/script/parse'
 import { marksIn, marksOf } from '@/lib/script/shading'
 
@@ -26,6 +28,10 @@ export type ScriptLinesProps = {
   scrollCpm: number
   onTapSentence?(index: number): void
 }
+
+/** A step of this many lines mounts only lines that are off the screen, and those can wait. */
+const SMALL_STEP = 2
+const MOST_CHARACTERS_PER_EM = 3
 
 // The lines pass through the layer by context, so that speech never renders its gestures again.
 const NearLines = createContext<ReactNode>(null)
@@ -42,7 +48,14 @@ export function ScriptLines({
   onTapSentence,
 }: ScriptLinesProps): ReactElement {
   const { fontSize, lineHeight, emsPerLine, readingTop, linesInView } = geometry
-  const lines = useMemo(() => breakLines(script.body, emsPerLine), [script, emsPerLine])
+  // The first frame needs no lines beyond the screen.
+  const [firstEnd] = useState(cursor + linesInView * emsPerLine * MOST_CHARACTERS_PER_EM)
+  const isWhole = useDeferredValue(true, false)
+  const lines = useMemo(
+    () =>
+      breakLines(isWhole ? script.body : cutToLength(script.body, Math.ceil(firstEnd)), emsPerLine),
+    [script, emsPerLine, isWhole, firstEnd]
+  )
   const nextWord = script.tokens[positionAt(script, cursor)]?.start ?? cursor
   const focus = scrollCpm > 0 ? cursor : Math.max(cursor, nextWord)
   const resetKey = `${state} ${state === 'running' ? '' : cursor}`
@@ -51,11 +64,13 @@ export function ScriptLines({
   const [dragged, setDragged] = useState({ line: 0, resetKey: '' })
   const onDrag = useCallback((line: number) => setDragged({ line, resetKey }), [resetKey])
 
-  const centre = dragged.resetKey === resetKey ? dragged.line : lineAt(lines, focus)
+  const wanted = dragged.resetKey === resetKey ? dragged.line : lineAt(lines, focus)
+  const deferred = useDeferredValue(wanted)
+  const centre = Math.abs(wanted - deferred) <= SMALL_STEP ? deferred : wanted
   const first = Math.max(0, centre - Math.ceil(readingTop / lineHeight) - linesInView)
   const marks = marksOf(script, cursor, sentenceIndex)
   const nearLines = lines
-    .slice(first, centre + 2 * linesInView)
+    .slice(first, centre + (isWhole ? 2 : 1) * linesInView)
     .map((line, at) => (
       <ScriptLine
         key={first + at}

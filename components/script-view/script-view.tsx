@@ -1,4 +1,4 @@
-import { memo, useMemo, useState, type ReactElement } from 'react'
+import { memo, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { geometryOf, type Geometry } from './geometry'
 import { ScriptLines, type ScriptLinesProps } from './script-lines'
@@ -13,22 +13,33 @@ export type ScriptViewProps = Omit<ScriptLinesProps, 'geometry'> & {
 
 /** The script, with the line being read held on a fixed reading line. It fills its parent. */
 export function ScriptView({ readingShare, ...props }: ScriptViewProps): ReactElement {
-  const [size, setSize] = useState<{ width: number; height: number } | null>(null)
+  const view = useRef<View>(null)
+  const [width, setWidth] = useState(0)
+  const [height, setHeight] = useState(0)
+  function resize(size: { width: number; height: number }): void {
+    if (size.width === 0 || size.height === 0) return
+    setWidth(Math.round(size.width))
+    setHeight(Math.round(size.height))
+  }
+  // `onLayout` comes a frame or two later, and the stage would show empty until then.
+  useLayoutEffect(() => resize(view.current!.getBoundingClientRect()), [])
   const fontSize = useSettings((settings) => settings.fontSize)
   const lineSpacing = useSettings((settings) => settings.lineSpacing)
   const mirror = useSettings((settings) => settings.mirror)
   const geometry = useMemo(
-    () => size && geometryOf(size, { fontSize, lineSpacing, mirror }, readingShare),
-    [size, fontSize, lineSpacing, mirror, readingShare]
+    () =>
+      height > 0 && geometryOf({ width, height }, { fontSize, lineSpacing, mirror }, readingShare),
+    [width, height, fontSize, lineSpacing, mirror, readingShare]
   )
 
   return (
     <View
+      ref={view}
       testID="script-view"
       role="region"
       aria-label={strings.prompter.script}
       style={styles.view}
-      onLayout={({ nativeEvent: { layout } }) => layout.height > 0 && setSize(layout)}>
+      onLayout={({ nativeEvent: { layout } }) => resize(layout)}>
       {geometry && (
         <>
           <ScriptLines geometry={geometry} {...props} />
