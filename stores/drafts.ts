@@ -7,6 +7,16 @@ import { toSrt, toTxt } from '@/lib/subtitles/export'
 
 export const drafts = createStoredList(draftRecords, newestFirst)
 
+export function useDraft<Part>(
+  id: string,
+  select: (draft: SubtitleDraft) => Part
+): Part | undefined {
+  return drafts.useItems(({ items }) => {
+    const draft = items.find((item) => item.id === id)
+    return draft && select(draft)
+  })
+}
+
 export function changeCues(id: string, change: (cues: Cue[]) => Cue[]): void {
   const draft = drafts.find(id)
   if (draft) void drafts.put({ ...draft, cues: change(draft.cues) })
@@ -21,5 +31,8 @@ export function exportDraft(
 }
 
 export function replaceCues(id: string, index: number, count: number, replacements: Cue[]): void {
-  changeCues(id, (cues) => cues.slice(0, index).concat(replacements, cues.slice(index + count)))
+  const draft = drafts.find(id)
+  if (!draft) return
+  const cues = draft.cues.slice(0, index).concat(replacements, draft.cues.slice(index + count))
+  void drafts.putAfterFrame({ ...draft, cues })
 }

@@ -2,6 +2,7 @@ import { create, type StoreApi, type UseBoundStore } from 'zustand'
 import { showError } from './notices'
 import type { Collection } from '@/db/records'
 import { strings } from '@/lib/strings'
+import { afterFrame } from '@/lib/time'
 
 export type StoredList<Item> = {
   useItems: UseBoundStore<StoreApi<{ items: Item[] }>>
@@ -11,6 +12,8 @@ export type StoredList<Item> = {
   load(): Promise<number>
   /** The change shows at once. Resolves false when it could not be written. */
   put(item: Item): Promise<boolean>
+  /** For an edit to a large record: the write waits until the change is on the screen. */
+  putAfterFrame(item: Item): Promise<boolean>
   remove(id: string): Promise<boolean>
 }
 
@@ -44,18 +47,29 @@ export function createStoredList<Item extends { id: string }>(
   const useItems = create<{ items: Item[] }>(() => ({ items: [] }))
   const all = (): Item[] => useItems.getState().items
   const without = (id: string): Item[] => all().filter((item) => item.id !== id)
+  const find = (id: string | null | undefined): Item | undefined =>
+    all().find((item) => item.id === id)
+  const show = (item: Item): void =>
+    useItems.setState({ items: [item, ...without(item.id)].sort(order) })
   return {
     useItems,
     all,
-    find: (id) => all().find((item) => item.id === id),
+    find,
     async load() {
       const { value, unreadable } = await records.load()
       useItems.setState({ items: value.sort(order) })
       return unreadable
     },
     put(item) {
-      useItems.setState({ items: [item, ...without(item.id)].sort(order) })
+      show(item)
       return persist(`${records.kind}/${item.id}`, () => records.save(item))
+    },
+    putAfterFrame(item) {
+      show(item)
+      return persist(`${records.kind}/${item.id}`, async () => {
+        await afterFrame()
+        if (find(item.id) === item) await records.save(item)
+      })
     },
     remove(id) {
       useItems.setState({ items: without(id) })

@@ -2,8 +2,9 @@ import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import SearchX from 'lucide-react-native/icons/search-x'
-import { memo, startTransition, useMemo, useState, type ReactElement } from 'react'
+import { memo, startTransition, useState, type ReactElement } from 'react'
 import { View } from 'react-native'
+import { useShallow } from 'zustand/react/shallow'
 import { ScriptItem } from './script-item'
 import { ScriptMenu } from './script-menu'
 import { Button } from '@/components/ui/button'
@@ -38,22 +39,38 @@ export function LibraryScreen(): ReactElement {
 function ScriptList({ all }: { all: Script[] }): ReactElement {
   const [query, setQuery] = useState('')
   const [menuFor, setMenuFor] = useState<Script | null>(null)
-  const found = useMemo(() => searchScripts(all, query), [all, query])
+  const found = useShallow((wanted: string) => searchScripts(all, wanted))(query)
   return (
     <>
-      <PageList
-        data={found}
-        ListHeaderComponent={<SearchBar onSearch={setQuery} />}
-        ListEmptyComponent={
-          <EmptyState icon={SearchX} title={text.noMatchTitle} message={text.noMatchMessage} />
-        }
-        ListFooterComponent={<Text variant="note">{text.backupNote}</Text>}
-        renderItem={({ item }) => <ScriptItem script={item} onMenu={setMenuFor} />}
-      />
+      <Results found={found} onSearch={setQuery} onMenu={setMenuFor} />
       {menuFor && <ScriptMenu script={menuFor} onClose={() => setMenuFor(null)} />}
     </>
   )
 }
+
+const Results = memo(function Results({
+  found,
+  onSearch,
+  onMenu,
+}: {
+  found: Script[]
+  onSearch(query: string): void
+  onMenu(script: Script): void
+}): ReactElement {
+  return (
+    <PageList
+      data={found}
+      // Keyed by place, so that other results refill the rows instead of mounting new ones.
+      keyExtractor={(_, index) => String(index)}
+      ListHeaderComponent={<SearchBar onSearch={onSearch} />}
+      ListEmptyComponent={
+        <EmptyState icon={SearchX} title={text.noMatchTitle} message={text.noMatchMessage} />
+      }
+      ListFooterComponent={<Text variant="note">{text.backupNote}</Text>}
+      renderItem={({ item }) => <ScriptItem script={item} onMenu={onMenu} />}
+    />
+  )
+})
 
 /** It holds the typed text itself, so that a keystroke shows before the list is drawn again. */
 const SearchBar = memo(function SearchBar({

@@ -3,18 +3,19 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect, type ReactElement, type ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { QuestionDialog } from './question-dialog'
 import { Toast } from './toast'
 import { AudioRecorder } from '@/device/audio/audio-recorder'
 import { useOrientation } from '@/hooks/use-orientation'
-import { usePalette } from '@/hooks/use-palette'
+import { SystemPalette, useSystemPalette } from '@/hooks/use-palette'
 import { PALETTES } from '@/lib/theme'
 import { attachAudioRecorder } from '@/stores/reference-audio'
 
 /** What lives above every screen. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
-  const palette = usePalette()
+  const palette = useSystemPalette()
   const { page, sheet, text, rule, live, danger } = palette
   const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme
   const colors = {
@@ -29,15 +30,22 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => void setBackgroundColorAsync(page), [page])
 
   return (
-    <GestureHandlerRootView>
-      <ThemeProvider value={{ ...base, colors }}>
-        <StatusBar style="auto" />
-        {children}
-        <AudioRecorder onReady={attachAudioRecorder} />
-        <QuestionDialog />
-        <PortalHost />
-        <Toast />
-      </ThemeProvider>
+    <GestureHandlerRootView style={styles.root}>
+      <SystemPalette value={palette}>
+        <ThemeProvider value={{ ...base, colors }}>
+          <StatusBar style="auto" />
+          {children}
+          <AudioRecorder onReady={attachAudioRecorder} />
+          <QuestionDialog />
+          <PortalHost />
+          <Toast />
+        </ThemeProvider>
+      </SystemPalette>
     </GestureHandlerRootView>
   )
 }
+
+const styles = StyleSheet.create({
+  // A web dialog turns pointer events off on the body, and every element that inherits is restyled.
+  root: { flex: 1, pointerEvents: 'auto' },
+})

@@ -5,20 +5,23 @@ import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { flex } from '@/components/ui/row'
-import { usePalette } from '@/hooks/use-palette'
+import { SystemPalette, useSystemPalette } from '@/hooks/use-palette'
 import { strings } from '@/lib/strings'
 
 export function CrashScreen({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { crashTitle, crashMessage } = strings.errors
+  const palette = useSystemPalette()
   useEffect(() => void SplashScreen.hideAsync(), [])
   return (
-    <View style={[flex.fill, { backgroundColor: usePalette().page }]}>
-      <EmptyState
-        icon={TriangleAlert}
-        title={crashTitle}
-        message={`${crashMessage}\n${error.message}`}>
-        <Button variant="primary" label={strings.errors.retry} onPress={retry} />
-      </EmptyState>
-    </View>
+    <SystemPalette value={palette}>
+      <View style={[flex.fill, { backgroundColor: palette.page }]}>
+        <EmptyState
+          icon={TriangleAlert}
+          title={crashTitle}
+          message={`${crashMessage}\n${error.message}`}>
+          <Button variant="primary" label={strings.errors.retry} onPress={retry} />
+        </EmptyState>
+      </View>
+    </SystemPalette>
   )
 }

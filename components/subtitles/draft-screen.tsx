@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router'
 import Captions from 'lucide-react-native/icons/captions'
-import { memo, useState, type ReactElement } from 'react'
+import { memo, useDeferredValue, useState, type ReactElement } from 'react'
 import { CueRow } from './cue-row'
 import { EditCueSheet, ShiftSheet } from './cue-sheets'
 import { NotFound } from '@/components/shell/not-found'
@@ -11,42 +11,23 @@ import { PageList } from '@/components/ui/page'
 import { flex, Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { strings } from '@/lib/strings'
-import { drafts, exportDraft } from '@/stores/drafts'
+import { drafts, exportDraft, useDraft } from '@/stores/drafts'
+
+/** A cue's index opens its editor. */
+type OpenSheet = number | 'shift'
 
 const text = strings.subtitles
 
 export function DraftScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>()
-  const draft = drafts.useItems((list) => list.items.find((item) => item.id === id))
-  const [open, setOpen] = useState<number | 'shift' | null>(null)
+  const draft = useDraft(id, (found) => found)
+  const [open, setOpen] = useState<OpenSheet | null>(null)
+  // A split or a merge changes the list only at its far end, which can wait.
+  const count = useDeferredValue(draft?.cues.length ?? 0)
   if (!draft) return <NotFound />
   return (
     <>
-      <PageList
-        data={draft.cues}
-        initialNumToRender={4}
-        keyExtractor={(_, index) => String(index)}
-        ListHeaderComponent={
-          <DraftHeader
-            id={id}
-            title={draft.scriptTitle}
-            isEmpty={draft.cues.length === 0}
-            onOpen={setOpen}
-          />
-        }
-        ListEmptyComponent={
-          <EmptyState icon={Captions} title={text.noCuesTitle} message={text.noCuesMessage} />
-        }
-        renderItem={({ item, index }) => (
-          <CueRow
-            draftId={id}
-            index={index}
-            cue={item}
-            isLast={index === draft.cues.length - 1}
-            onEdit={setOpen}
-          />
-        )}
-      />
+      <CueList id={id} title={draft.scriptTitle} count={count} onOpen={setOpen} />
       {open === 'shift' && <ShiftSheet draft={draft} onClose={() => setOpen(null)} />}
       {typeof open === 'number' && (
         <EditCueSheet draft={draft} index={open} onClose={() => setOpen(null)} />
@@ -54,6 +35,34 @@ export function DraftScreen(): ReactElement {
     </>
   )
 }
+
+const CueList = memo(function CueList({
+  id,
+  title,
+  count,
+  onOpen,
+}: {
+  id: string
+  title: string
+  count: number
+  onOpen(sheet: OpenSheet): void
+}): ReactElement {
+  return (
+    <PageList
+      data={Array.from({ length: count }, (_, index) => index)}
+      initialNumToRender={4}
+      ListHeaderComponent={
+        <DraftHeader id={id} title={title} isEmpty={count === 0} onOpen={onOpen} />
+      }
+      ListEmptyComponent={
+        <EmptyState icon={Captions} title={text.noCuesTitle} message={text.noCuesMessage} />
+      }
+      renderItem={({ index }) => (
+        <CueRow draftId={id} index={index} isLast={index === count - 1} onEdit={onOpen} />
+      )}
+    />
+  )
+})
 
 const DraftHeader = memo(function DraftHeader({
   id,
