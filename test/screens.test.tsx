@@ -1,5 +1,5 @@
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library'
-import { Linking } from 'react-native'
+import { Linking, View } from 'react-native'
 import { pass } from './clock'
 import { storage } from './mocks/async-storage'
 import { camera } from './mocks/expo-camera'
@@ -15,6 +15,8 @@ import { useReading } from '@/stores/reading'
 
 // The router's test library installs Reanimated's own mock, which lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => false
+// The preset's views have no size.
+View.prototype.getBoundingClientRect = () => ({ width: 390, height: 600 })
 
 const wait = (ms = 0) => act(() => pass(ms))
 const button = (name) => screen.getAllByRole('button', { name }).at(-1)!
@@ -29,12 +31,9 @@ async function open(initialUrl = '/', data?) {
   await settle()
 }
 
-/** Lets the app answer, and gives the script the size that a phone would. */
 async function settle() {
   await wait()
   await wait(400)
-  for (const view of screen.queryAllByTestId('script-view'))
-    fireEvent(view, 'layout', { nativeEvent: { layout: { width: 390, height: 600 } } })
   await wait()
 }
 
@@ -161,6 +160,18 @@ describe('acceptance', () => {
     shareSheet.close()
     await wait()
     expect(storage.all('take')).toMatchObject([{ state: 'ready' }])
+  })
+
+  test('check 9: in full screen the controls hide after 3 s and a tap shows them', async () => {
+    await open('/camera', { scripts: [{}] })
+    await wait(200)
+    await tap('Full screen')
+    await wait(2500)
+    expect(button('Record')).toBeOnTheScreen()
+    await wait(200)
+    expect(screen.queryByRole('button', { name: 'Record' })).toBeNull()
+    await tap('Show controls')
+    expect(button('Record')).toBeOnTheScreen()
   })
 
   test('check 10: a cue that runs into the next cannot be saved', async () => {
