@@ -12,7 +12,7 @@ export type Collection<Item> = {
   remove(id: string): Promise<void>
 }
 
-export type Single<Item> = {
+type Single<Item> = {
   load(): Promise<Loaded<Item | null>>
   save(item: Item | null): Promise<void>
 }

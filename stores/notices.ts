@@ -1,9 +1,9 @@
 import { create } from 'zustand'
 import { strings } from '@/lib/strings'
 
-export type Toast = { message: string; tone: 'info' | 'error' }
+type Toast = { message: string; tone: 'info' | 'error' }
 
-export type Question = {
+type Question = {
   title: string
   message: string
   /** Without it, the dialog only informs. */

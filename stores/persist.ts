@@ -4,7 +4,7 @@ import type { Collection } from '@/db/records'
 import { strings } from '@/lib/strings'
 import { afterFrame } from '@/lib/time'
 
-export type StoredList<Item> = {
+type StoredList<Item> = {
   useItems: UseBoundStore<StoreApi<{ items: Item[] }>>
   all(): Item[]
   find(id: string | null | undefined): Item | undefined

@@ -6,7 +6,7 @@ import { strings } from '@/lib/strings'
 import { PALETTES } from '@/lib/theme'
 import { useSettings } from '@/stores/settings'
 
-export type ScriptViewProps = Omit<ScriptLinesProps, 'geometry'> & {
+type ScriptViewProps = Omit<ScriptLinesProps, 'geometry'> & {
   /** How far down the view the reading line lies, from 0 to 1. */
   readingShare: number
 }

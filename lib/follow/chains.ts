@@ -22,7 +22,7 @@ export type Link = {
 }
 
 /** `heardCount` and `pausedAt` count tokens heard: until now, and until the last pause. */
-export type Moment = { heardCount: number; pausedAt: number; cursor: number }
+type Moment = { heardCount: number; pausedAt: number; cursor: number }
 
 const MAX_SUPPORT = 8
 const MAX_SLIP = 2

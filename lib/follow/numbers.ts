@@ -5,7 +5,7 @@ import type { Locale } from '@/lib/model'
 import { positionAt, type ParsedScript } from '@/lib/script/parse'
 
 /** Other ways to say the tokens between two positions. */
-export type Rewording = { from: number; to: number; texts: string[] }
+type Rewording = { from: number; to: number; texts: string[] }
 
 const DIGITS = /(\$ ?)?(\d{1,3}(?:,\d{3})+|\d+)(?:\.(\d+))?( ?%|(?:st|nd|rd|th)\b)?/gi
 const MAX_DIGITS = 12

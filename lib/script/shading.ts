@@ -2,7 +2,7 @@ import type { ParsedScript } from './parse'
 import type { Span } from './sentences'
 import { clamp, countBelow } from '@/lib/collections'
 
-export type Shade = 'behind' | 'matched' | 'current' | 'ahead' | 'direction'
+type Shade = 'behind' | 'matched' | 'current' | 'ahead' | 'direction'
 
 /** Offsets at which the shade changes: behind, then matched, then current, then ahead. */
 export type Marks = { matchedFrom: number; cursor: number; currentTo: number }

@@ -1,7 +1,7 @@
 import { countBelow } from '@/lib/collections'
 import { tokenize, type Token } from '@/lib/script/tokens'
 
-export type Transcript = { text: string; tokens: Token[] }
+type Transcript = { text: string; tokens: Token[] }
 
 export const EMPTY_TRANSCRIPT: Transcript = { text: '', tokens: [] }
 

@@ -1,9 +1,9 @@
 import { helper } from 'subsrt-ts/dist/format/srt'
 import type { Cue } from '@/lib/model'
 
-export type CueForm = { start: string; end: string; text: string }
+type CueForm = { start: string; end: string; text: string }
 
-export type CueError =
+type CueError =
   | {
       field: 'start' | 'end'
       reason: 'badTime' | 'notBeforeEnd' | 'overlapsPrevious' | 'overlapsNext'
