@@ -41,3 +41,18 @@ for (const [phone, [width, height]] of Object.entries(ROOM)) {
     await reachInSheet()
   })
 }
+
+test('the Tab key reaches nothing on a tab that was left', async ({ app, page }) => {
+  await app.open('/', DATA)
+  for (const name of ['Terms', 'Settings', 'Subtitles']) await app.tab(name)
+  const reached = new Set()
+  for (let presses = 0; presses < 12; presses++) {
+    await page.keyboard.press('Tab')
+    reached.add(
+      await page.evaluate(() =>
+        document.activeElement!.closest('[aria-hidden=true]') ? 'hidden' : 'shown'
+      )
+    )
+  }
+  expect([...reached]).toEqual(['shown'])
+})

@@ -146,3 +146,23 @@ test('settings apply live, keep the place and survive a reload', async ({ app, p
   await expect(app.text('38 pt')).toBeVisible()
   await expect(page.getByRole('switch', { name: 'Mirror' })).toBeChecked()
 })
+
+test('the list keeps its place while another tab is open', async ({ app, page }) => {
+  const scripts = Array.from({ length: 60 }, (_, at) => ({ title: `Talk ${at}` }))
+  await app.open('/', { scripts })
+  const row = app.button('More actions: Talk 30')
+  await app.field('Search scripts').hover()
+  await expect(async () => {
+    await page.mouse.wheel(0, 400)
+    await expect(row).toBeInViewport({ timeout: 300 })
+  }).toPass({ intervals: [0] })
+  // The list measures its rows on timers, and a hidden row measures nothing.
+  const settle = () => page.waitForTimeout(500)
+  await settle()
+  const place = await row.boundingBox()
+  await app.tab('Settings')
+  await settle()
+  await app.tab('Library')
+  await settle()
+  expect(await row.boundingBox()).toEqual(place)
+})

@@ -5,7 +5,9 @@ import LibraryBig from 'lucide-react-native/icons/library-big'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Settings from 'lucide-react-native/icons/settings'
 import type { ReactElement } from 'react'
+import { Platform } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
+import { enableScreens } from 'react-native-screens'
 import { usePalette } from '@/hooks/use-palette'
 import { strings } from '@/lib/strings'
 import { useReading } from '@/stores/reading'
@@ -18,6 +20,9 @@ const TABS = [
   { name: 'settings', title: strings.tabs.settings, Icon: Settings },
 ]
 const TAB_BAR_HEIGHT = 56
+
+// The default on phones. Without it a browser paints a tab that was left, and lets keys reach it.
+if (Platform.OS === 'web') enableScreens()
 
 export default function TabsLayout(): ReactElement {
   const { faint } = usePalette()
