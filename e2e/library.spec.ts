@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs'
 import { basename } from 'node:path'
+import { strings } from '../lib/strings'
 import { LESSON } from '../test/records'
 import { expect, test } from './support/app'
 
@@ -63,6 +64,30 @@ test('check 4: search finds a word in one body, as plain text', async ({ app }) 
     await expect(app.button(/More actions/)).toHaveCount(1)
     await expect(app.button(/^Baking/)).toBeVisible()
   }
+})
+
+test('results that shrink and grow show the scripts found and no others', async ({ app }) => {
+  await app.open('/', { scripts: THREE })
+  const titles = () =>
+    app
+      .button(/^More actions/)
+      .evaluateAll((buttons) =>
+        buttons.map((button) => button.ariaLabel!.replace('More actions: ', '')).sort()
+      )
+  const steps: [string, string[]][] = [
+    ['haang', []],
+    ['行山', [THREE[2].title!]],
+    ['ing', ['Baking']],
+    ['', [THREE[2].title!, 'Baking', 'Lesson 1']],
+    ['lesson', ['Lesson 1']],
+  ]
+  for (const [query, found] of steps) {
+    await app.field('Search scripts').fill(query)
+    await expect.poll(titles).toEqual(found)
+    await expect(app.text(strings.library.noMatchTitle)).toHaveCount(found.length ? 0 : 1)
+  }
+  await app.button(/^Lesson 1/).click()
+  await expect(app.field('Script')).toHaveValue(LESSON)
 })
 
 test('the editor refuses a blank title and asks before dropping changes', async ({ app }) => {

@@ -10,6 +10,8 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CONTENT_WIDTH, SPACE } from '@/lib/theme'
 
+export const ROWS_IN_VIEW = 8
+
 /** A screen's scrolling content, clear of the notch and the home bar. */
 export function Page({ children }: { children: ReactNode }): ReactElement {
   return <ScrollView {...usePageProps(SPACE.md)}>{children}</ScrollView>
@@ -19,7 +21,7 @@ export function PageList<Item>(props: FlatListProps<Item>): ReactElement {
   return (
     <FlatList
       {...usePageProps(SPACE.sm)}
-      initialNumToRender={8}
+      initialNumToRender={ROWS_IN_VIEW}
       maxToRenderPerBatch={4}
       windowSize={3}
       {...props}
