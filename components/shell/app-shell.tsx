@@ -26,7 +26,6 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
     primary: live,
     notification: danger,
   }
-  useOrientation()
   useEffect(() => void setBackgroundColorAsync(page), [page])
 
   return (
@@ -35,6 +34,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
         <ThemeProvider value={{ ...base, colors }}>
           <StatusBar style="auto" />
           {children}
+          <OrientationLock />
           <AudioRecorder onReady={attachAudioRecorder} />
           <QuestionDialog />
           <PortalHost />
@@ -43,6 +43,12 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
       </SystemPalette>
     </GestureHandlerRootView>
   )
+}
+
+/** It renders at every navigation, which in the shell itself would render the whole app. */
+function OrientationLock(): null {
+  useOrientation()
+  return null
 }
 
 const styles = StyleSheet.create({
