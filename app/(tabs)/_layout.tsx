@@ -8,16 +8,17 @@ import type { ReactElement } from 'react'
 import { Platform } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { enableScreens } from 'react-native-screens'
+import { Glyph } from '@/components/ui/glyph'
 import { usePalette } from '@/hooks/use-palette'
 import { strings } from '@/lib/strings'
 import { useReading } from '@/stores/reading'
 
 const TABS = [
-  { name: 'index', title: strings.tabs.library, Icon: LibraryBig },
-  { name: 'prompter', title: strings.tabs.prompter, Icon: ScrollText },
-  { name: 'subtitles', title: strings.tabs.subtitles, Icon: Captions },
-  { name: 'terms', title: strings.tabs.terms, Icon: BookA },
-  { name: 'settings', title: strings.tabs.settings, Icon: Settings },
+  { name: 'index', title: strings.tabs.library, icon: LibraryBig },
+  { name: 'prompter', title: strings.tabs.prompter, icon: ScrollText },
+  { name: 'subtitles', title: strings.tabs.subtitles, icon: Captions },
+  { name: 'terms', title: strings.tabs.terms, icon: BookA },
+  { name: 'settings', title: strings.tabs.settings, icon: Settings },
 ]
 const TAB_BAR_HEIGHT = 56
 
@@ -35,7 +36,7 @@ export default function TabsLayout(): ReactElement {
         tabBarInactiveTintColor: faint,
         tabBarStyle: { height, display: isReading ? 'none' : 'flex' },
       }}>
-      {TABS.map(({ name, title, Icon }) => (
+      {TABS.map(({ name, title, icon }) => (
         <Tabs.Screen
           key={name}
           name={name}
@@ -44,7 +45,7 @@ export default function TabsLayout(): ReactElement {
             headerShown: name !== 'prompter',
             // The Prompter draws nothing until it is opened, but its modules are slow to load.
             lazy: name !== 'prompter',
-            tabBarIcon: ({ color }) => <Icon color={color as string} size={22} aria-hidden />,
+            tabBarIcon: ({ color }) => <Glyph icon={icon} color={color as string} size={22} />,
           }}
         />
       ))}

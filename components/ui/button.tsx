@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
+import { Glyph } from './glyph'
 import { Tap, type TapProps } from './tap'
 import { Text } from './text'
 import { usePalette } from '@/hooks/use-palette'
@@ -18,7 +19,7 @@ const TONES = { primary: 'onLive', outline: 'text', ghost: 'text', danger: 'dang
 
 export function Button({
   label,
-  icon: Icon,
+  icon,
   variant = 'outline',
   size = 'regular',
   style,
@@ -34,7 +35,7 @@ export function Button({
   }
   return (
     <Tap aria-label={label} style={[styles.base, styles[size], colors, style]} {...props}>
-      {Icon && <Icon color={palette[tone]} size={size === 'regular' ? 18 : 22} aria-hidden />}
+      {icon && <Glyph icon={icon} color={palette[tone]} size={size === 'regular' ? 18 : 22} />}
       {size !== 'icon' && (
         <Text
           variant={size === 'tile' ? 'note' : 'label'}

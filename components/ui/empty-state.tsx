@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { Glyph } from './glyph'
 import { Row } from './row'
 import { Text } from './text'
 import { usePalette } from '@/hooks/use-palette'
@@ -8,10 +9,10 @@ import { SPACE } from '@/lib/theme'
 
 type Props = { icon: LucideIcon; title: string; message: string; children?: ReactNode }
 
-export function EmptyState({ icon: Icon, title, message, children }: Props): ReactElement {
+export function EmptyState({ icon, title, message, children }: Props): ReactElement {
   return (
     <View style={styles.empty}>
-      <Icon color={usePalette().faint} size={40} strokeWidth={1.25} aria-hidden />
+      <Glyph icon={icon} color={usePalette().faint} size={40} strokeWidth={1.25} />
       <Text variant="title" role="heading" aria-level={2} style={styles.text}>
         {title}
       </Text>
