@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react'
+import { useRef, useState, type ReactElement, type ReactNode } from 'react'
 import type { TextInputProps } from 'react-native'
 import { Button } from './button'
 import { Field } from './field'
@@ -22,34 +22,34 @@ export function FormSheet<Name extends string>({
   onClose,
   children,
 }: Props<Name>): ReactElement {
-  const [values, setValues] = useState(
-    () =>
-      Object.fromEntries(fields.map(({ name, initial }) => [name, initial])) as Record<Name, string>
+  // The fields hold their own text, so that a keystroke renders nothing.
+  const values = useRef(
+    Object.fromEntries(fields.map(({ name, initial }) => [name, initial])) as Record<Name, string>
   )
   const [error, setError] = useState<ReturnType<typeof onSave>>(null)
 
   function save(): void {
-    const found = onSave(values)
+    const found = onSave(values.current)
     if (found) setError(found)
     else onClose()
   }
 
   async function close(): Promise<void> {
-    const isChanged = fields.some(({ name, initial }) => values[name] !== initial)
+    const isChanged = fields.some(({ name, initial }) => values.current[name] !== initial)
     if (!isChanged || (await askToDiscardChanges())) onClose()
   }
 
   return (
     <Sheet title={title} onClose={close}>
-      {fields.map(({ name, initial: _, ...field }) => (
+      {fields.map(({ name, initial, ...field }) => (
         <Field
           key={name}
           autoCapitalize="none"
           autoCorrect={false}
           {...field}
-          value={values[name]}
+          defaultValue={initial}
           error={error?.field === name ? error.message : null}
-          onChangeText={(text) => setValues((before) => ({ ...before, [name]: text }))}
+          onChangeText={(text) => (values.current[name] = text)}
           onSubmitEditing={field.multiline ? undefined : save}
         />
       ))}
