@@ -1,3 +1,5 @@
+const SLICE_MS = 8
+
 /** The one monotonic clock, in milliseconds, that readings, takes and cues are timed on. */
 export function now(): number {
   return performance.now()
@@ -11,4 +13,14 @@ export function wait(ms: number): Promise<void> {
 export async function afterFrame(): Promise<void> {
   await new Promise(requestAnimationFrame)
   await wait(0)
+}
+
+/** Repeats a small step until it returns false, pausing often enough for frames and input. */
+export async function inSlices(step: () => boolean): Promise<void> {
+  let pausedAt = now()
+  while (step()) {
+    if (now() - pausedAt < SLICE_MS) continue
+    await wait(0)
+    pausedAt = now()
+  }
 }

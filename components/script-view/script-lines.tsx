@@ -3,7 +3,6 @@ import {
   use,
   useCallback,
   useDeferredValue,
-  useMemo,
   useState,
   type ReactElement,
   type ReactNode,
@@ -12,9 +11,9 @@ import type { Geometry } from './geometry'
 import { ScriptLayer } from './script-layer'
 import { ScriptLine } from './script-line'
 import { useGlide } from './use-glide'
+import { useLines } from './use-lines'
 import type { ReadingState } from '@/lib/reading/session'
-import { breakLines, lineAt } from '@/lib/script/layout'
-import { cutToLength } from '@/lib/script/limits'
+import { lineAt } from '@/lib/script/layout'
 import { positionAt, type ParsedScript } from '@/lib/script/parse'
 import { marksIn, marksOf } from '@/lib/script/shading'
 
@@ -31,7 +30,6 @@ export type ScriptLinesProps = {
 
 /** A step of this many lines mounts only lines that are off the screen, and those can wait. */
 const SMALL_STEP = 2
-const MOST_CHARACTERS_PER_EM = 3
 
 // The lines pass through the layer by context, so that speech never renders its gestures again.
 const NearLines = createContext<ReactNode>(null)
@@ -48,29 +46,28 @@ export function ScriptLines({
   onTapSentence,
 }: ScriptLinesProps): ReactElement {
   const { fontSize, lineHeight, emsPerLine, readingTop, linesInView } = geometry
-  // The first frame needs no lines beyond the screen.
-  const [firstEnd] = useState(cursor + linesInView * emsPerLine * MOST_CHARACTERS_PER_EM)
-  const isWhole = useDeferredValue(true, false)
-  const lines = useMemo(
-    () =>
-      breakLines(isWhole ? script.body : cutToLength(script.body, Math.ceil(firstEnd)), emsPerLine),
-    [script, emsPerLine, isWhole, firstEnd]
-  )
   const nextWord = script.tokens[positionAt(script, cursor)]?.start ?? cursor
   const focus = scrollCpm > 0 ? cursor : Math.max(cursor, nextWord)
   const resetKey = `${state} ${state === 'running' ? '' : cursor}`
+  const [dragged, setDragged] = useState({ offset: 0, resetKey: '' })
+  const inView = dragged.resetKey === resetKey ? dragged.offset : focus
+
+  // The first frame needs no lines beyond the screen.
+  const linesAhead = useDeferredValue(2, 1) * linesInView
+  const lines = useLines(script.body, emsPerLine, Math.max(focus, inView), linesAhead)
   const position = useGlide({ lines, linesInView, focus, scrollCpm, resetKey })
+  const onDrag = useCallback(
+    (line: number) => setDragged({ offset: lines[line]?.start ?? 0, resetKey }),
+    [lines, resetKey]
+  )
 
-  const [dragged, setDragged] = useState({ line: 0, resetKey: '' })
-  const onDrag = useCallback((line: number) => setDragged({ line, resetKey }), [resetKey])
-
-  const wanted = dragged.resetKey === resetKey ? dragged.line : lineAt(lines, focus)
+  const wanted = lineAt(lines, inView)
   const deferred = useDeferredValue(wanted)
   const centre = Math.abs(wanted - deferred) <= SMALL_STEP ? deferred : wanted
   const first = Math.max(0, centre - Math.ceil(readingTop / lineHeight) - linesInView)
   const marks = marksOf(script, cursor, sentenceIndex)
   const nearLines = lines
-    .slice(first, centre + (isWhole ? 2 : 1) * linesInView)
+    .slice(first, centre + linesAhead)
     .map((line, at) => (
       <ScriptLine
         key={first + at}

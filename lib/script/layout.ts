@@ -8,21 +8,62 @@ const EMOJI_EMS = 1.3
 const INVISIBLE = /[\p{M}\p{Cf}\p{Cc}\p{Zl}\p{Zp}\p{Emoji_Modifier}]/u
 const measured = new Map<number, number>()
 
+/** A script's lines, broken no further than they are asked for, and never twice. */
+export class LineLayout {
+  private readonly rest: Iterator<Span>
+  private readonly broken: Span[] = []
+  private given: Span[] = []
+  private isAllBroken = false
+
+  constructor(body: string, emsPerLine: number) {
+    this.rest = breakLines(body, emsPerLine)
+  }
+
+  get isAllGiven(): boolean {
+    return this.given === this.broken
+  }
+
+  /** At least as far as `extra` lines past the offset's own. It is the same array while that serves. */
+  linesPast(offset: number, extra: number): Span[] {
+    const reaches = (lines: Span[]): boolean => (lines.at(-1 - extra)?.end ?? 0) > offset
+    while (!reaches(this.broken) && this.breakNext());
+    if (this.isAllBroken) this.given = this.broken
+    else if (!reaches(this.given)) this.given = [...this.broken]
+    return this.given
+  }
+
+  /** Returns false when no line was left. */
+  breakNext(): boolean {
+    const next = this.rest.next()
+    if (next.done) this.isAllBroken = true
+    else this.broken.push(next.value)
+    return !next.done
+  }
+}
+
 /**
  * Breaks the script into lines from the bundled font's own widths, so that the line of any
  * character is known without measuring a view. A run of blank lines becomes one.
  */
-export function breakLines(body: string, emsPerLine: number): Span[] {
-  const lines: Span[] = []
+export function* breakLines(body: string, emsPerLine: number): Generator<Span> {
+  let held: Span | undefined
+  for (const end of lineEnds(body, emsPerLine)) {
+    const start = held?.end ?? 0
+    if (held && isBlank(body, start, end) && isBlank(body, held.start, start)) held.end = end
+    else {
+      if (held) yield held
+      held = { start, end }
+    }
+  }
+  if (held) yield held
+}
+
+function* lineEnds(body: string, emsPerLine: number): Generator<number> {
   let start = 0
   let used = 0
-  const endLine = (end: number): void => {
-    const previous = lines.at(-1)
-    if (isBlank(body, start, end) && previous && isBlank(body, previous.start, previous.end))
-      previous.end = end
-    else lines.push({ start, end })
-    start = end
+  const endLine = (end: number): number => {
     used = 0
+    return (start = end)
   }
 
   const breaker = new LineBreaker(body)
@@ -37,16 +78,15 @@ export function breakLines(body: string, emsPerLine: number): Span[] {
       if (used + width > emsPerLine && width > 0 && code !== 0x20 && at > start) {
         // Carry the whole word down, unless it is wider than a line.
         if (from > start) at = from
-        endLine(at)
+        yield endLine(at)
         continue
       }
       used += width
       at += code > 0xffff ? 2 : 1
     }
-    if (next.required) endLine(next.position)
+    if (next.required) yield endLine(next.position)
   }
-  if (start < body.length) endLine(body.length)
-  return lines
+  if (start < body.length) yield body.length
 }
 
 export function lineAt(lines: Span[], offset: number): number {

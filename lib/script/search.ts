@@ -1,7 +1,6 @@
 import type { Script } from '@/lib/model'
-import { now, wait } from '@/lib/time'
+import { inSlices } from '@/lib/time'
 
-const SLICE_MS = 12
 const folded = new WeakMap<Script, string>()
 
 /** Plain text over title and body, ignoring case and width. */
@@ -10,15 +9,14 @@ export function searchScripts(scripts: Script[], query: string): Script[] {
   return wanted ? scripts.filter((script) => searchTextOf(script).includes(wanted)) : scripts
 }
 
-/** Folds the scripts ahead of the first keystroke, a frame's worth at a time. */
-export async function prepareSearch(scripts: Script[]): Promise<void> {
-  let yieldedAt = now()
-  for (const script of scripts) {
-    searchTextOf(script)
-    if (now() - yieldedAt < SLICE_MS) continue
-    await wait(0)
-    yieldedAt = now()
-  }
+/** Folds the scripts ahead of the first keystroke. */
+export function prepareSearch(scripts: Script[]): Promise<void> {
+  const left = [...scripts]
+  return inSlices(() => {
+    const script = left.pop()
+    if (script) searchTextOf(script)
+    return left.length > 0
+  })
 }
 
 function searchTextOf(script: Script): string {
