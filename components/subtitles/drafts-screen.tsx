@@ -1,12 +1,13 @@
 import { router } from 'expo-router'
 import Captions from 'lucide-react-native/icons/captions'
 import Trash from 'lucide-react-native/icons/trash'
-import type { ReactElement } from 'react'
+import { memo, useDeferredValue, type ReactElement } from 'react'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { ListItem } from '@/components/ui/list-item'
 import { PageList } from '@/components/ui/page'
 import { formatDate } from '@/lib/format'
+import type { SubtitleDraft } from '@/lib/model'
 import { strings } from '@/lib/strings'
 import { drafts } from '@/stores/drafts'
 import { askToDelete } from '@/stores/notices'
@@ -14,7 +15,11 @@ import { askToDelete } from '@/stores/notices'
 const text = strings.subtitles
 
 export function DraftsScreen(): ReactElement {
-  const all = drafts.useItems((list) => list.items)
+  // This screen lies behind an open draft, whose edits should not wait for it.
+  return <DraftList all={useDeferredValue(drafts.useItems((list) => list.items))} />
+}
+
+const DraftList = memo(function DraftList({ all }: { all: SubtitleDraft[] }): ReactElement {
   return (
     <PageList
       data={all}
@@ -40,7 +45,7 @@ export function DraftsScreen(): ReactElement {
       )}
     />
   )
-}
+})
 
 async function remove(id: string): Promise<void> {
   if (await askToDelete(text.deleteTitle, text.deleteMessage)) await drafts.remove(id)
