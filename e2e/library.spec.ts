@@ -90,6 +90,32 @@ test('results that shrink and grow show the scripts found and no others', async 
   await expect(app.field('Script')).toHaveValue(LESSON)
 })
 
+test('results longer than the screen are all there after a search with none', async ({
+  app,
+  page,
+}) => {
+  const scripts = Array.from({ length: 60 }, (_, at) => ({
+    title: `${at % 2 ? 'Odd' : 'Even'} ${at}`,
+  }))
+  await app.open('/', { scripts })
+  const rows = app.button(/^More actions/)
+  await app.field('Search scripts').fill('neither')
+  await expect(rows).toHaveCount(0)
+  await expect(app.text(strings.library.noMatchTitle)).toBeInViewport()
+  await app.field('Search scripts').fill('odd')
+  await app.field('Search scripts').hover()
+  const seen = new Set()
+  await expect(async () => {
+    for (const label of await rows.evaluateAll((all) => all.map((row) => row.ariaLabel)))
+      seen.add(label)
+    await page.mouse.wheel(0, 300)
+    expect(seen.size).toBeGreaterThanOrEqual(30)
+  }).toPass({ intervals: [100] })
+  expect(seen).toEqual(
+    new Set(scripts.filter((_, at) => at % 2).map(({ title }) => `More actions: ${title}`))
+  )
+})
+
 test('the editor refuses a blank title and asks before dropping changes', async ({ app }) => {
   await app.open('/', { scripts: [{}] })
   await app.tap('New')

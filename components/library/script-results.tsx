@@ -1,5 +1,5 @@
 import SearchX from 'lucide-react-native/icons/search-x'
-import { memo, type ReactElement } from 'react'
+import { createContext, memo, use, useDeferredValue, type ReactElement } from 'react'
 import { StyleSheet, View, type CellRendererProps } from 'react-native'
 import { ScriptItem } from './script-item'
 import { SearchBar, type SearchBarProps } from './search-bar'
@@ -10,55 +10,77 @@ import { Text } from '@/components/ui/text'
 import type { Script } from '@/lib/model'
 import { strings } from '@/lib/strings'
 
-type Props = SearchBarProps & {
-  all: Script[]
-  found: Script[]
-  onMenu(script: Script): void
-}
-type Slot = { script: Script; isSpare: boolean }
+type Props = SearchBarProps & { all: Script[]; onMenu(script: Script): void }
 
 const text = strings.library
+const Found = createContext<Script[]>([])
+const FoundLater = createContext<Script[]>([])
+const NO_MATCH = (
+  <EmptyState icon={SearchX} title={text.noMatchTitle} message={text.noMatchMessage} />
+)
 
 /**
  * Mounting rows takes several frames, and a Chinese keyboard empties and refills the results at
- * every character. So rows are keyed by place, and a screenful stays mounted with the spare ones
- * hidden.
+ * every character. So the list holds slots, each showing the result at its place or hiding. The
+ * first screenful stays mounted and changes at once, and the rest follow.
  */
 export const ScriptResults = memo(function ScriptResults({
-  all,
   found,
+  ...props
+}: Props & { found: Script[] }): ReactElement {
+  const later = useDeferredValue(found)
+  return (
+    <Found value={found}>
+      <FoundLater value={later}>
+        <Slots count={Math.max(later.length, ROWS_IN_VIEW)} {...props} />
+      </FoundLater>
+    </Found>
+  )
+})
+
+const Slots = memo(function Slots({
+  all,
+  count,
   onMenu,
   ...searchBar
-}: Props): ReactElement {
-  const slots = [...found, ...all.slice(found.length, ROWS_IN_VIEW)].map((script, at) => ({
-    script,
-    isSpare: at >= found.length,
-  }))
-  const isEmpty = found.length === 0
+}: Props & { count: number }): ReactElement {
   return (
     <PageList
-      data={slots}
+      data={all.slice(0, count)}
       keyExtractor={(_, index) => String(index)}
       CellRendererComponent={SlotView}
       ListHeaderComponent={<SearchBar {...searchBar} />}
-      ListFooterComponentStyle={isEmpty && flex.grow}
+      ListFooterComponentStyle={flex.grow}
       ListFooterComponent={
         <>
-          {isEmpty && (
-            <EmptyState icon={SearchX} title={text.noMatchTitle} message={text.noMatchMessage} />
-          )}
+          <NoMatch />
           <Text variant="note">{text.backupNote}</Text>
         </>
       }
-      renderItem={({ item }) => <ScriptItem script={item.script} onMenu={onMenu} />}
+      renderItem={({ item, index }) => <Slot index={index} spare={item} onMenu={onMenu} />}
     />
   )
 })
 
-function SlotView({ item, index, cellKey, ...props }: CellRendererProps<Slot>): ReactElement {
-  return <View {...props} style={item.isSpare && styles.spare} />
+function SlotView({ item, index, cellKey, ...props }: CellRendererProps<Script>): ReactElement {
+  if (index < use(Found).length) return <View {...props} />
+  // Told that its rows have no height, the list would mount more and more of them.
+  return <View {...props} style={styles.hidden} onLayout={() => {}} />
+}
+
+function Slot({
+  index,
+  spare,
+  onMenu,
+}: Pick<Props, 'onMenu'> & { index: number; spare: Script }): ReactElement {
+  const found = use(index < ROWS_IN_VIEW ? Found : FoundLater)
+  return <ScriptItem script={found[index] ?? spare} onMenu={onMenu} />
+}
+
+function NoMatch(): ReactElement {
+  return <View style={use(Found).length === 0 ? flex.grow : styles.hidden}>{NO_MATCH}</View>
 }
 
 const styles = StyleSheet.create({
-  spare: { display: 'none' },
+  hidden: { display: 'none' },
 })

@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus'
-import { memo, startTransition, type ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 import { Button } from '@/components/ui/button'
 import { Field } from '@/components/ui/field'
@@ -23,7 +23,7 @@ export const SearchBar = memo(function SearchBar({
         <Field
           variant="search"
           label={text.search}
-          onChangeText={(query) => startTransition(() => onSearch(query))}
+          onChangeText={onSearch}
           onFocus={() => prepareSearch(scripts.all())}
           autoCorrect={false}
           enterKeyHint="search"
