@@ -1,3 +1,4 @@
+import { router } from 'expo-router'
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library'
 import { Linking, View } from 'react-native'
 import { pass } from './clock'
@@ -110,6 +111,8 @@ describe('acceptance', () => {
     await type('Title', 'Lesson 1')
     await type('Script', LESSON)
     await tap('Open prompter')
+    expect(screen).toHavePathname('/prompter')
+    expect(router.canDismiss()).toBe(false)
     await tap('Start')
     expect(speech.starts[0].lang).toMatch(/-HK$/)
     await say('早晨各位', { isFinal: false })

@@ -45,7 +45,10 @@ function Editor({ script }: { script: Script | undefined }): ReactElement {
   useLeaveGuard(form.isUnsaved && !isLeaving, askToDiscardChanges)
   // Leaving waits for the render that lifts the guard.
   useEffect(() => {
-    if (isLeaving) router.dismissTo('/prompter')
+    if (!isLeaving) return
+    // `dismissTo` would render the navigators twice.
+    router.dismissAll()
+    router.navigate('/prompter')
   }, [isLeaving])
   // A reload of the web build then opens the script that was saved.
   useEffect(() => {
