@@ -10,7 +10,7 @@ const microphonePermission =
 const config: ExpoConfig = {
   name: IS_DEVELOPMENT ? 'Teleprompter (Dev)' : 'Teleprompter Subtitle',
   slug: 'teleprompter-subtitle',
-  version: '0.1.1',
+  version: '0.1.2',
   scheme: IS_DEVELOPMENT ? 'teleprompter-dev' : 'teleprompter',
   orientation: 'default',
   userInterfaceStyle: 'automatic',
