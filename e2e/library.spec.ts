@@ -97,6 +97,8 @@ test('results longer than the screen are all there after a search with none', as
   const scripts = Array.from({ length: 60 }, (_, at) => ({
     title: `${at % 2 ? 'Odd' : 'Even'} ${at}`,
   }))
+  // Chromium can withhold idle callbacks after a scroll.
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1))
   await app.open('/', { scripts })
   const rows = app.button(/^More actions/)
   await app.field('Search scripts').fill('neither')

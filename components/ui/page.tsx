@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react'
 import {
   FlatList,
+  InteractionManager,
   Platform,
   ScrollView,
   StyleSheet,
@@ -11,6 +12,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CONTENT_WIDTH, SPACE } from '@/lib/theme'
 
 export const ROWS_IN_VIEW = 8
+
+// With a deadline a list adds rows on a timer, as on phones. Without one it waits for an idle
+// callback, which Chromium can withhold after a scroll, and the list ends early.
+if (Platform.OS === 'web') InteractionManager.setDeadline(1)
 
 /** A screen's scrolling content, clear of the notch and the home bar. */
 export function Page({ children }: { children: ReactNode }): ReactElement {
