@@ -12,7 +12,7 @@ export type SearchBarProps = { onSearch(query: string): void; onCreate(): void }
 
 const text = strings.library
 
-/** It holds the typed text itself, so that a keystroke shows before the list is drawn again. */
+/** The field holds its own text, so that a keystroke does not render the bar. */
 export const SearchBar = memo(function SearchBar({
   onSearch,
   onCreate,
