@@ -3,7 +3,15 @@ const expo = require('eslint-config-expo/flat')
 const globals = require('globals')
 
 // A layer imports only from the layers after it.
-const LAYERS = [['app'], ['components'], ['hooks'], ['stores'], ['device', 'db'], ['lib']]
+const LAYERS = [
+  ['app'],
+  ['components'],
+  ['hooks'],
+  ['studio'],
+  ['stores'],
+  ['device', 'db'],
+  ['lib'],
+]
 const zones = LAYERS.flatMap((layer, depth) =>
   layer.map((folder) => ({
     target: `./${folder}`,

@@ -1,5 +1,5 @@
 const transformIgnorePatterns = [
-  '/node_modules/(?!(.pnpm|react-native|@react-native|@rn-primitives|expo|@expo|standard-navigation|double-metaphone|linebreak|unicode-trie|subsrt-ts|mediabunny))',
+  '/node_modules/(?!(.pnpm|react-native|@react-native|@rn-primitives|expo|@expo|standard-navigation|double-metaphone|linebreak|unicode-trie|subsrt-ts|mediabunny|p-limit|yocto-queue))',
 ]
 
 module.exports = {
@@ -24,7 +24,7 @@ module.exports = {
     ...['ios', 'android'].map((platform) => ({
       displayName: platform,
       preset: `jest-expo/${platform}`,
-      testMatch: ['<rootDir>/(db|device|hooks|stores|test)/**/*.test.ts?(x)'],
+      testMatch: ['<rootDir>/(db|device|hooks|studio|stores|test)/**/*.test.ts?(x)'],
       moduleNameMapper: {
         '^@/(.*)$': '<rootDir>/$1',
         // These otherwise resolve to .mjs files, which the preset does not transform.

@@ -17,7 +17,7 @@ type Single<Item> = {
   save(item: Item | null): Promise<void>
 }
 
-const envelope = z.object({ version: z.int().positive(), data: z.unknown() })
+const envelope = z.object({ version: z.int().positive(), data: z.looseObject({}) })
 
 /** One key per record, so that no value nears Android's row limit and damage stays with one. */
 export function collection<Item extends { id: string }>(

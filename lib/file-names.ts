@@ -1,7 +1,7 @@
 import { cutToLength } from './script/limits'
 
 /** File systems allow 255 bytes, and a character can take four. */
-const MAX_TITLE_LENGTH = 48
+const MAX_TITLE_IN_NAME = 48
 const MIME_TYPES: Record<string, string> = {
   mp4: 'video/mp4',
   mov: 'video/quicktime',
@@ -20,7 +20,7 @@ export function baseNameFor(title: string, isoDate: string): string {
   const date = new Date(isoDate)
   const local = new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString()
   const stamp = `${local.slice(0, 10)} ${local.slice(11, 19).replace(/:/g, '.')}`
-  return `${cutToLength(words, MAX_TITLE_LENGTH).trim()} ${stamp}`.trim()
+  return `${cutToLength(words, MAX_TITLE_IN_NAME).trim()} ${stamp}`.trim()
 }
 
 /** Numbers the name if another file has it, whatever that file's extension. */

@@ -1,9 +1,9 @@
 const light = {
   page: '#F3ECE0',
   sheet: '#FCF9F3',
-  well: '#E9DFCF',
+  fill: '#E9DFCF',
   text: '#1E1813',
-  faint: '#62584E',
+  mutedText: '#62584E',
   rule: '#D5C9B7',
   edge: '#8A7E70',
   live: '#A8431F',
@@ -17,9 +17,9 @@ export type Palette = typeof light
 const dark: Palette = {
   page: '#161311',
   sheet: '#221D19',
-  well: '#302923',
+  fill: '#302923',
   text: '#F3EADF',
-  faint: '#B8AB9B',
+  mutedText: '#B8AB9B',
   rule: '#40372F',
   edge: '#80756A',
   live: '#EB8A63',

@@ -18,7 +18,7 @@ let recordingLog: Log | null = null
 /** Speech outside any recording goes to the reading's own draft, in elapsed time. */
 export function openReadingLog(script: Script | undefined, session: ReadingSession): void {
   readingLog = script
-    ? { draft: draftFor(script), timeOf: (time) => session.elapsedAt(time) }
+    ? { draft: draftFor(script, 'rehearsal'), timeOf: (time) => session.elapsedAt(time) }
     : null
 }
 
@@ -29,7 +29,7 @@ export function openRecordingLog(
 ): RecordingLog {
   const openedAt = now()
   const log = {
-    draft: draftFor(script, take),
+    draft: draftFor(script, take ? 'take' : 'recording', take),
     timeOf: (time: number) => Math.max(0, time - openedAt),
   }
   recordingLog = log
@@ -59,7 +59,8 @@ export function logSpeech({ text, startMs, endMs }: Cue): void {
 
 function draftFor(
   script: Script,
+  source: SubtitleDraft['source'],
   { id, createdAt } = { id: randomUUID(), createdAt: new Date().toISOString() }
 ): Log['draft'] {
-  return { id, createdAt, scriptId: script.id, scriptTitle: script.title }
+  return { id, createdAt, scriptId: script.id, scriptTitle: script.title, source, isEdited: false }
 }

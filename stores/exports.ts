@@ -1,7 +1,9 @@
+import { log } from './log'
 import { showError } from './notices'
 import type { FileRef } from '@/device/files/contract'
 import { files } from '@/device/files/files'
 import { shareFile } from '@/device/sharing/share-file'
+import { baseNameFor } from '@/lib/file-names'
 import { strings } from '@/lib/strings'
 
 let isSharing = false
@@ -32,4 +34,8 @@ export async function shareText(name: string, text: string): Promise<void> {
 export async function clearTemporaryFiles(): Promise<void> {
   for (const name of await files.list('exports')) await files.remove({ folder: 'exports', name })
   await files.sweep()
+}
+
+export function shareLog(): Promise<void> {
+  return shareText(`${baseNameFor('Teleprompter log', new Date().toISOString())}.txt`, log.text())
 }

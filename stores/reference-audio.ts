@@ -70,7 +70,7 @@ export function stopReferenceAudio(): Promise<void> {
   return enqueue(end)
 }
 
-export function referenceFile({ fileName }: ReferenceAudio): FileRef {
+export function referenceFile({ parts: [{ fileName }] }: ReferenceAudio): FileRef {
   return { folder: 'audio', name: fileName }
 }
 
@@ -141,7 +141,11 @@ async function end(): Promise<void> {
     }
     durationMs = checked.verdict === 'playable' ? checked.durationMs : made.durationMs
     showToast(strings.reference.saved)
-    await replaceWith({ fileName, durationMs, createdAt, scriptId: script.id })
+    await replaceWith({
+      parts: [{ id: fileName, fileName, durationMs }],
+      createdAt,
+      scriptId: script.id,
+    })
   } finally {
     setHold('reference', true)
     await voiceSettled()

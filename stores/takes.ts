@@ -39,6 +39,10 @@ export function newTake(scriptTitle: string): VideoTake {
     durationMs: null,
     bytes: 0,
     hasAudio: null,
+    scriptId: null,
+    number: null,
+    sentences: null,
+    soundLostAtMs: null,
   }
 }
 

@@ -1,3 +1,4 @@
+import { FORMAT_VERSION } from '../db/migrations'
 import { DEFAULT_SETTINGS } from '../lib/model'
 
 export const DATE = '2027-01-05T09:30:00.000Z'
@@ -9,7 +10,7 @@ export const LESSON =
 export function storedRecords({ scripts = [], settings = {}, terms = [], drafts = [] }: any = {}) {
   const entry = (kind, id, data) => [
     `teleprompter/${kind}/${id}`,
-    JSON.stringify({ version: 1, data }),
+    JSON.stringify({ version: FORMAT_VERSION, data }),
   ]
   const listed = (kind, items, defaults) =>
     items.map((item, at) =>
@@ -23,7 +24,13 @@ export function storedRecords({ scripts = [], settings = {}, terms = [], drafts 
       updatedAt: DATE,
     }),
     ...listed('term', terms, { kind: 'correction' }),
-    ...listed('draft', drafts, { scriptId: 'script0', scriptTitle: 'Lesson 1', createdAt: DATE }),
+    ...listed('draft', drafts, {
+      scriptId: 'script0',
+      scriptTitle: 'Lesson 1',
+      createdAt: DATE,
+      source: 'rehearsal',
+      isEdited: false,
+    }),
     entry('settings', 1, {
       ...DEFAULT_SETTINGS,
       currentScriptId: scripts.length ? 'script0' : null,

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react'
 import { Platform } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { enableScreens } from 'react-native-screens'
-import { Glyph } from '@/components/ui/glyph'
+import { Icon } from '@/components/ui/icon'
 import { usePalette } from '@/hooks/use-palette'
 import { strings } from '@/lib/strings'
 import { useReading } from '@/stores/reading'
@@ -26,14 +26,14 @@ const TAB_BAR_HEIGHT = 56
 if (Platform.OS === 'web') enableScreens()
 
 export default function TabsLayout(): ReactElement {
-  const { faint } = usePalette()
+  const { mutedText } = usePalette()
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom
   const isReading = useReading((reading) => reading.state === 'running')
   return (
     <Tabs
       screenOptions={{
         headerTitleAlign: 'center',
-        tabBarInactiveTintColor: faint,
+        tabBarInactiveTintColor: mutedText,
         tabBarStyle: { height, display: isReading ? 'none' : 'flex' },
       }}>
       {TABS.map(({ name, title, icon }) => (
@@ -45,7 +45,7 @@ export default function TabsLayout(): ReactElement {
             headerShown: name !== 'prompter',
             // The Prompter draws nothing until it is opened, but its modules are slow to load.
             lazy: name !== 'prompter',
-            tabBarIcon: ({ color }) => <Glyph icon={icon} color={color as string} size={22} />,
+            tabBarIcon: ({ color }) => <Icon icon={icon} color={color as string} size={22} />,
           }}
         />
       ))}

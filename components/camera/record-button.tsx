@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Tap } from '@/components/ui/tap'
+import { Touchable } from '@/components/ui/touchable'
 import { Text } from '@/components/ui/text'
 import { useSeconds } from '@/hooks/use-seconds'
 import { formatClock } from '@/lib/format'
@@ -17,7 +17,7 @@ export function RecordButton(): ReactElement {
   const isFilming = phase === 'recording' || phase === 'stopping'
   const label = isFilming ? strings.camera.finishRecording : strings.camera.record
   return (
-    <Tap
+    <Touchable
       aria-label={label}
       // The second tap of a double tap must not end the take that the first one began.
       disabled={phase === 'recording' ? seconds < 1 : phase !== 'idle' || !isReady}
@@ -36,7 +36,7 @@ export function RecordButton(): ReactElement {
           {formatClock(seconds * 1000)}
         </Text>
       )}
-    </Tap>
+    </Touchable>
   )
 }
 

@@ -23,7 +23,7 @@ export function ReadingClock(): ReactElement {
       <Chip
         testID="mode"
         label={strings.modes[mode]}
-        variant={state === 'running' ? 'live' : 'faint'}
+        variant={state === 'running' ? 'live' : 'mutedText'}
       />
     </>
   )

@@ -19,7 +19,7 @@ export function StatusLine(): ReactElement {
         <View style={[styles.dot, isListening && styles.lit]} />
         <Text
           variant="note"
-          tone={isListening ? 'calm' : 'faint'}
+          tone={isListening ? 'calm' : 'mutedText'}
           numberOfLines={1}
           maxFontSizeMultiplier={1.4}
           style={restingText ? flex.shrink : styles.whole}>

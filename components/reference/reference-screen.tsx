@@ -46,8 +46,8 @@ function Recording({ audio }: { audio: ReferenceAudio }): ReactElement {
   return (
     <Card title={scripts.find(audio.scriptId)?.title ?? text.title}>
       <Text
-        tone="faint"
-        testID="reference-facts">{`${formatClock(audio.durationMs)} · ${formatDate(audio.createdAt)}`}</Text>
+        tone="mutedText"
+        testID="reference-facts">{`${formatClock(audio.parts[0].durationMs)} · ${formatDate(audio.createdAt)}`}</Text>
       {uri && <PlayButton uri={uri} />}
       <Button
         icon={Share}

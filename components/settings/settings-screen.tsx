@@ -11,7 +11,7 @@ import { Card } from '@/components/ui/card'
 import { Chip } from '@/components/ui/chip'
 import { Page } from '@/components/ui/page'
 import { flex } from '@/components/ui/row'
-import { Tap } from '@/components/ui/tap'
+import { Touchable } from '@/components/ui/touchable'
 import { Text } from '@/components/ui/text'
 import { PERMISSIONS } from '@/device/permissions/permissions'
 import { parseScript } from '@/lib/script/parse'
@@ -45,7 +45,7 @@ export function SettingsScreen(): ReactElement {
       </Card>
       <Card title={text.permissions}>
         {PERMISSIONS.map((permission) => (
-          <Tap
+          <Touchable
             key={permission}
             style={styles.permission}
             // The system lists a permission only once it has been asked for.
@@ -57,20 +57,20 @@ export function SettingsScreen(): ReactElement {
             <Text style={flex.fill}>{text.permission[permission]}</Text>
             <Chip
               label={text.status[statuses[permission]]}
-              variant={statuses[permission] === 'granted' ? 'calm' : 'faint'}
+              variant={statuses[permission] === 'granted' ? 'calm' : 'mutedText'}
             />
-          </Tap>
+          </Touchable>
         ))}
       </Card>
       <Card title={text.yourData}>
-        <Text tone="faint">{strings.library.backupNote}</Text>
+        <Text tone="mutedText">{strings.library.backupNote}</Text>
         <Button
           icon={Share}
           label={text.exportAll}
           disabled={!hasScripts}
           onPress={exportAllScripts}
         />
-        <Text tone="faint">{text.privacy}</Text>
+        <Text tone="mutedText">{text.privacy}</Text>
       </Card>
     </Page>
   )

@@ -10,11 +10,15 @@ import { Toast } from './toast'
 import { AudioRecorder } from '@/device/audio/audio-recorder'
 import { useOrientation } from '@/hooks/use-orientation'
 import { SystemPalette, useSystemPalette } from '@/hooks/use-palette'
+import { InterfaceStrings } from '@/hooks/use-strings'
+import { STRINGS } from '@/lib/strings'
 import { PALETTES } from '@/lib/theme'
+import { useLanguage } from '@/stores/language'
 import { attachAudioRecorder } from '@/stores/reference-audio'
 
 /** What lives above every screen. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
+  const strings = STRINGS[useLanguage()]
   const palette = useSystemPalette()
   const { page, sheet, text, rule, live, danger } = palette
   const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme
@@ -31,15 +35,17 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
   return (
     <GestureHandlerRootView style={styles.root}>
       <SystemPalette value={palette}>
-        <ThemeProvider value={{ ...base, colors }}>
-          <StatusBar style="auto" />
-          {children}
-          <OrientationLock />
-          <AudioRecorder onReady={attachAudioRecorder} />
-          <QuestionDialog />
-          <PortalHost />
-          <Toast />
-        </ThemeProvider>
+        <InterfaceStrings value={strings}>
+          <ThemeProvider value={{ ...base, colors }}>
+            <StatusBar style="auto" />
+            {children}
+            <OrientationLock />
+            <AudioRecorder onReady={attachAudioRecorder} />
+            <QuestionDialog />
+            <PortalHost />
+            <Toast />
+          </ThemeProvider>
+        </InterfaceStrings>
       </SystemPalette>
     </GestureHandlerRootView>
   )

@@ -19,7 +19,7 @@ export function QuestionDialog(): ReactElement | null {
   } = question
   return (
     <Sheet variant="dialog" title={title} onClose={() => answer(false)}>
-      <Text tone="faint">{message}</Text>
+      <Text tone="mutedText">{message}</Text>
       {confirmLabel && (
         <Row variant="wrap">
           <Button style={flex.grow} label={cancelLabel} onPress={() => answer(false)} />

@@ -13,7 +13,7 @@ export function Banner({ message, action }: Props): ReactElement {
     <Row
       variant="wrap"
       role="status"
-      style={[styles.banner, { backgroundColor: usePalette().well }]}>
+      style={[styles.banner, { backgroundColor: usePalette().fill }]}>
       <Text variant="note" tone="text" style={styles.message}>
         {message}
       </Text>

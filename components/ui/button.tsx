@@ -1,13 +1,13 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
-import { Glyph } from './glyph'
-import { Tap, type TapProps } from './tap'
+import { Icon } from './icon'
+import { Touchable, type TouchableProps } from './touchable'
 import { Text } from './text'
 import { usePalette } from '@/hooks/use-palette'
 import { RADIUS, SPACE } from '@/lib/theme'
 
-type Props = TapProps & {
+type Props = TouchableProps & {
   label: string
   icon?: LucideIcon
   variant?: 'primary' | 'outline' | 'ghost' | 'danger'
@@ -34,8 +34,8 @@ export function Button({
     borderColor: variant === 'outline' ? palette.rule : 'transparent',
   }
   return (
-    <Tap aria-label={label} style={[styles.base, styles[size], colors, style]} {...props}>
-      {icon && <Glyph icon={icon} color={palette[tone]} size={size === 'regular' ? 18 : 22} />}
+    <Touchable aria-label={label} style={[styles.base, styles[size], colors, style]} {...props}>
+      {icon && <Icon icon={icon} color={palette[tone]} size={size === 'regular' ? 18 : 22} />}
       {size !== 'icon' && (
         <Text
           variant={size === 'tile' ? 'note' : 'label'}
@@ -45,7 +45,7 @@ export function Button({
           {label}
         </Text>
       )}
-    </Tap>
+    </Touchable>
   )
 }
 

@@ -4,9 +4,9 @@ import { Text } from './text'
 import { usePalette } from '@/hooks/use-palette'
 import { RADIUS, SPACE } from '@/lib/theme'
 
-type Props = { label: string; variant?: 'calm' | 'live' | 'faint'; testID?: string }
+type Props = { label: string; variant?: 'calm' | 'live' | 'mutedText'; testID?: string }
 
-export function Chip({ label, variant = 'faint', testID }: Props): ReactElement {
+export function Chip({ label, variant = 'mutedText', testID }: Props): ReactElement {
   const borderColor = usePalette()[variant]
   return (
     <Text

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Row } from './row'
-import { Tap } from './tap'
+import { Touchable } from './touchable'
 import { Text } from './text'
 import { usePalette } from '@/hooks/use-palette'
 import { RADIUS, SPACE } from '@/lib/theme'
@@ -29,7 +29,7 @@ export function Choice<Value extends string>({
       {variant === 'labelled' && <Text>{label}</Text>}
       <Row variant="wrap" role="radiogroup" aria-label={label}>
         {(Object.keys(options) as Value[]).map((option) => (
-          <Tap
+          <Touchable
             key={option}
             role="radio"
             aria-checked={option === value}
@@ -45,7 +45,7 @@ export function Choice<Value extends string>({
             <Text variant="label" tone={option === value ? 'page' : 'text'}>
               {options[option]}
             </Text>
-          </Tap>
+          </Touchable>
         ))}
       </Row>
     </View>

@@ -1,7 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Glyph } from './glyph'
+import { Icon } from './icon'
 import { Row } from './row'
 import { Text } from './text'
 import { usePalette } from '@/hooks/use-palette'
@@ -12,11 +12,11 @@ type Props = { icon: LucideIcon; title: string; message: string; children?: Reac
 export function EmptyState({ icon, title, message, children }: Props): ReactElement {
   return (
     <View style={styles.empty}>
-      <Glyph icon={icon} color={usePalette().faint} size={40} strokeWidth={1.25} />
+      <Icon icon={icon} color={usePalette().mutedText} size={40} strokeWidth={1.25} />
       <Text variant="title" role="heading" aria-level={2} style={styles.text}>
         {title}
       </Text>
-      <Text tone="faint" style={styles.text}>
+      <Text tone="mutedText" style={styles.text}>
         {message}
       </Text>
       <Row variant="wrap" style={styles.actions}>

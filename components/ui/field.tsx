@@ -30,7 +30,7 @@ export const Field = memo(function Field({
       <TextInput
         aria-label={label}
         placeholder={variant === 'search' ? label : undefined}
-        placeholderTextColor={palette.faint}
+        placeholderTextColor={palette.mutedText}
         multiline={variant === 'page'}
         style={[styles.input, variant === 'page' && styles.page, colors]}
         {...props}

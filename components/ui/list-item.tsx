@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
 import { Card } from './card'
 import { flex, Row } from './row'
-import { Tap } from './tap'
+import { Touchable } from './touchable'
 import { Text } from './text'
 import { SPACE } from '@/lib/theme'
 
@@ -28,7 +28,7 @@ export function ListItem({
 }: Props): ReactElement {
   return (
     <Card variant="flush">
-      <Tap style={styles.main} onPress={onPress} onLongPress={onLongPress}>
+      <Touchable style={styles.main} onPress={onPress} onLongPress={onLongPress}>
         <Row>
           <Text variant="label" numberOfLines={2} style={flex.shrink}>
             {title}
@@ -36,12 +36,12 @@ export function ListItem({
           {badge}
         </Row>
         {detail ? (
-          <Text tone="faint" numberOfLines={1}>
+          <Text tone="mutedText" numberOfLines={1}>
             {detail}
           </Text>
         ) : null}
         {note ? <Text variant="note">{note}</Text> : null}
-      </Tap>
+      </Touchable>
       {action}
     </Card>
   )

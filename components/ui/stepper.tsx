@@ -36,7 +36,7 @@ export function Stepper({
     <View>
       <Row variant="wrap">
         <Text style={flex.grow}>{label}</Text>
-        <Text tone="faint">{shown}</Text>
+        <Text tone="mutedText">{shown}</Text>
       </Row>
       <Row>
         <Button

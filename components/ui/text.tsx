@@ -6,7 +6,7 @@ import type { Palette } from '@/lib/theme'
 type Props = TextProps & { variant?: keyof typeof styles; tone?: keyof Palette }
 
 export function Text({ variant = 'body', tone, style, ...props }: Props): ReactElement {
-  const color = usePalette()[tone ?? (variant === 'note' ? 'faint' : 'text')]
+  const color = usePalette()[tone ?? (variant === 'note' ? 'mutedText' : 'text')]
   return <NativeText style={[styles[variant], { color }, style]} {...props} />
 }
 

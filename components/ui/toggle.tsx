@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { flex } from './row'
-import { Tap } from './tap'
+import { Touchable } from './touchable'
 import { Text } from './text'
 import { usePalette } from '@/hooks/use-palette'
 import { SPACE } from '@/lib/theme'
@@ -24,7 +24,7 @@ export function Toggle({
 }: Props): ReactElement {
   const { calm, edge, sheet } = usePalette()
   return (
-    <Tap
+    <Touchable
       role="switch"
       aria-label={label}
       aria-checked={value}
@@ -41,7 +41,7 @@ export function Toggle({
         ]}>
         <View style={[styles.thumb, { backgroundColor: sheet }]} />
       </View>
-    </Tap>
+    </Touchable>
   )
 }
 

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react'
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native'
 import { TARGET } from '@/lib/theme'
 
-export type TapProps = Omit<PressableProps, 'style' | 'onPress'> & {
+export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> & {
   style?: StyleProp<ViewStyle>
   onPress(): void
 }
 
 /** The base of everything that can be pressed: large enough for a thumb, and dim when pressed. */
-export function Tap({ style, onPress, ...props }: TapProps): ReactElement {
+export function Touchable({ style, onPress, ...props }: TouchableProps): ReactElement {
   return (
     <Pressable
       role="button"

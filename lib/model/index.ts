@@ -1,0 +1,4 @@
+export * from './draft'
+export * from './recordings'
+export * from './script'
+export * from './settings'
