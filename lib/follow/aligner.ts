@@ -1,3 +1,4 @@
+import type { AlignedMatch, Alignment } from './alignment'
 import { extendChains, originAt, rate, type Link } from './chains'
 import type { Unit } from './language'
 import { findMatches, HEARD_MEMORY } from './matches'
@@ -9,36 +10,43 @@ import { EMPTY_TRANSCRIPT, restatedCount, revise } from '@/lib/speech/transcript
 const LONG_RESULT = 32
 const PLAIN_RULE_TOKENS = 12
 
+/** After `count` tokens of the utterance, the reader was put at `position`. */
+type Restart = { count: number; position: number }
+
 /** Aligns the current utterance with the script, redoing only the tokens that a result changes. */
 export class Aligner {
   transcript = EMPTY_TRANSCRIPT
-  /** The start of the utterance, when it was heard before a reset and must not count. */
+  private restarts: Restart[] = []
+  /** The tokens before the last restart, to find it again when the recogniser revises them. */
   private spent: Token[] = []
-  private spentCount = 0
-  private heard: Unit[] = []
-  private carried = 0
-  private closedCount = 0
-  /** The links after each counted token of the utterance, from none. */
-  private history: Link[][] = [[originAt(0, 0)]]
+  private readonly carried: number
+  /** The links after each token of the utterance, from none. */
+  private readonly history: Link[][]
 
-  constructor(private readonly index: ScriptIndex) {}
+  /** `links` and `heard` are what the `closedCount` tokens of earlier utterances left. */
+  constructor(
+    private readonly index: ScriptIndex,
+    links = [originAt(0, 0)],
+    private readonly heard: Unit[] = [],
+    private readonly closedCount = 0
+  ) {
+    this.history = [links]
+    this.carried = heard.length
+  }
 
   /** Returns the likeliest accounts of where the reader is, best first. */
   align(text: string, corrections: Wordings, cursor: number): Link[] {
     const next = revise(this.transcript, text)
     const { tokens } = next
-    const spentCount = restatedCount(this.spent, tokens)
-    if (spentCount === 0) this.spent = []
-    const shared = spentCount === this.spentCount ? Math.max(0, next.shared - spentCount) : 0
+    const shared = Math.min(next.shared, this.relocateRestart(tokens))
     this.transcript = next
-    this.spentCount = spentCount
     this.history.length = shared + 1
     this.heard.length = this.carried + shared
 
-    for (let at = shared; spentCount + at < tokens.length; at++) {
-      this.heard.push(this.index.language.unitOf(tokens[spentCount + at]))
+    for (let at = shared; at < tokens.length; at++) {
+      this.heard.push(this.index.language.unitOf(tokens[at]))
       // A long result can carry the reader out of the cursor's window before the cursor moves.
-      const links = this.history[at]
+      const links = this.linksAfter(at)
       const centre = at - shared > LONG_RESULT ? links[0].position : cursor
       const scope = scopeAround(centre, links, this.closedCount + at)
       const matches = findMatches(this.index, corrections, this.heard, scope)
@@ -50,48 +58,70 @@ export class Aligner {
         })
       )
     }
-    return rate(this.history[this.history.length - 1], this.closedCount + this.history.length - 1)
+    return rate(this.linksAfter(tokens.length), this.closedCount + tokens.length)
   }
 
-  /** Notes the utterance without aligning it. */
-  overhear(text: string, position: number): void {
-    this.transcript = revise(this.transcript, text)
-    this.reset(position)
-  }
-
-  /** Starts again from a position, and discounts all that has been heard. */
-  reset(position: number): void {
+  /** Starts again from a position. What has been heard keeps its matches, but leads nowhere. */
+  restartAt(position: number): void {
     this.spent = this.transcript.tokens
-    this.spentCount = this.spent.length
-    this.heard = []
-    this.carried = 0
-    this.closedCount += this.history.length
-    this.history = [[originAt(position, this.closedCount)]]
+    const count = this.spent.length
+    this.restarts = [...this.restarts.filter((other) => other.count < count), { count, position }]
   }
 
-  close(): void {
-    this.closedCount += this.history.length - 1
-    this.history = this.history.slice(-1)
-    this.heard = this.heard.slice(-HEARD_MEMORY)
-    this.carried = this.heard.length
-    this.transcript = EMPTY_TRANSCRIPT
-    this.spent = []
-    this.spentCount = 0
+  /** The aligner of the utterance after this one. */
+  next(): Aligner {
+    const count = this.transcript.tokens.length
+    const heard = this.heard.slice(-HEARD_MEMORY)
+    return new Aligner(this.index, this.linksAfter(count), heard, this.closedCount + count)
+  }
+
+  /** The best chain's matches that end after `heardFrom` tokens of the utterance. */
+  trace(heardFrom: number): Omit<Alignment, 'command'> {
+    const { text, tokens } = this.transcript
+    const bestAfter = (count: number): Link =>
+      rate(this.history[count], this.closedCount + count)[0]
+    const matches: AlignedMatch[] = []
+    let link = bestAfter(tokens.length)
+    for (let heardTo; (heardTo = this.endOf(link)) > heardFrom;) {
+      if (link.match) {
+        const { from, to, kind, length } = link.match
+        matches.push({ heardFrom: heardTo - length, heardTo, from, to, kind, inStep: link.inStep })
+      }
+      link = link.previous ?? bestAfter(heardTo)
+    }
+    return { text, tokens, matches: matches.reverse(), before: link.position }
   }
 
   /** Whether a short utterance is word for word the text before `end`, and unlike that at `rival`. */
   isVerbatim(end: number, rival: number): boolean {
-    const count = this.heard.length - this.carried
+    const from = this.carried + (this.restarts.at(-1)?.count ?? 0)
+    const count = this.heard.length - from
     if (count < 2 || count > PLAIN_RULE_TOKENS) return false
-    const said = this.heard.slice(this.carried)
+    const said = this.heard.slice(from)
     const fitting = (from: number): number =>
       said.filter(({ key }, at) => key === this.index.units[from + at]?.key).length
     return fitting(end - count) === count && fitting(rival) * 2 < count
   }
 
-  /** Where a link's match ends among the utterance's tokens; zero or less for earlier ones. */
+  /** Where a link's match ends among the utterance's tokens; zero for earlier ones. */
   endOf(link: Link): number {
-    const counted = link.heardCount - this.closedCount
-    return counted > 0 ? counted + this.spentCount : 0
+    return Math.max(0, link.heardCount - this.closedCount)
+  }
+
+  private linksAfter(count: number): Link[] {
+    const restart = this.restarts.findLast((other) => other.count === count)
+    return restart ? [originAt(restart.position, this.closedCount + count)] : this.history[count]
+  }
+
+  /** Returns how many leading tokens keep their links. */
+  private relocateRestart(tokens: Token[]): number {
+    const last = this.restarts.at(-1)
+    if (!last) return Infinity
+    const count = restatedCount(this.spent, tokens)
+    if (count === 0) this.spent = []
+    if (count === last.count) return Infinity
+    const kept = Math.min(count, last.count)
+    this.restarts = [...this.restarts.filter((other) => other.count < kept), { ...last, count }]
+    return kept
   }
 }

@@ -1,4 +1,5 @@
 import { Aligner } from './aligner'
+import type { Alignment } from './alignment'
 import { oddsAtOrPast, type Link } from './chains'
 import { Coverage } from './coverage'
 import { Mishearings, type Suggestion } from './mishearings'
@@ -22,11 +23,13 @@ export class Follower {
   private readonly mishearings: Mishearings
   private readonly credited = new WeakSet<Link>()
   private asWritten = new Set<number>()
-  private termHelp: TermHelp
+  termHelp: TermHelp
+  private closed: Alignment | null = null
   private best: Link | null = null
+  private isOverhearing = false
 
   constructor(
-    private readonly index: ScriptIndex,
+    readonly index: ScriptIndex,
     terms: readonly TermInput[]
   ) {
     this.aligner = new Aligner(index)
@@ -45,6 +48,9 @@ export class Follower {
 
   /** Takes the utterance so far. Returns the reader's position, or null when it is in doubt. */
   hear(text: string, cursor: number): number | null {
+    if (this.isOverhearing) this.aligner.restartAt(cursor)
+    this.isOverhearing = false
+    this.closed = null
     const links = this.aligner.align(text, this.termHelp.corrections, cursor)
     this.best = links[0]
     const link =
@@ -57,8 +63,15 @@ export class Follower {
 
   /** Takes speech that must not move the cursor, now or when the recogniser sends it again. */
   overhear(text: string, cursor: number): void {
-    this.aligner.overhear(text, cursor)
+    this.closed = null
+    this.isOverhearing = true
+    this.aligner.align(text, this.termHelp.corrections, cursor)
     this.best = null
+  }
+
+  /** The latest utterance, open or just closed. `heardFrom` spares tracing a long one whole. */
+  alignment(heardFrom = 0): Alignment {
+    return this.closed ?? { ...this.aligner.trace(heardFrom), command: null }
   }
 
   /** Ends the utterance, and returns it with the corrections applied. */
@@ -66,6 +79,7 @@ export class Follower {
     const { text, tokens } = this.aligner.transcript
     const wording = this.termHelp.correct(text, tokens, this.asWritten)
     this.mishearings.collect(this.best, this.aligner)
+    this.closed = this.alignment()
     this.aligner.close()
     this.asWritten = new Set()
     forgetOldLinks(this.best)
@@ -75,7 +89,7 @@ export class Follower {
   /** The reader has been put at this position; nothing heard so far may move them from it. */
   restartAt(position: number): void {
     this.mishearings.collect(this.best, this.aligner)
-    this.aligner.reset(position)
+    this.aligner.restartAt(position)
     this.coverage.clearFrom(position)
     this.best = null
   }

@@ -1,6 +1,10 @@
+import { findSentenceAgain } from './carry-over'
 import { Place } from './place'
 import { clamp } from '@/lib/collections'
+import type { Alignment, SpokenCommand } from '@/lib/follow/alignment'
 import type { Suggestion } from '@/lib/follow/mishearings'
+import type { ScriptIndex } from '@/lib/follow/script-index'
+import type { TermHelp } from '@/lib/follow/term-help'
 import type { FollowMode, Locale, TermInput } from '@/lib/model'
 import type { ParsedScript } from '@/lib/script/parse'
 
@@ -11,6 +15,7 @@ export type ReadingOptions = {
   locale: Locale
   terms: readonly TermInput[]
   scrollCpm: number
+  spokenCommands?: boolean
 }
 
 export type ReadingSnapshot = {
@@ -20,12 +25,37 @@ export type ReadingSnapshot = {
   /** Sentence mode's progress toward moving on, from 0 to 1. */
   progress: number
   offer: number | null
+} & Partial<ReadingView>
+
+type ReadingView = {
+  /** A UTF-16 offset, just after where the reader is now. Unlike the cursor, it also goes back. */
+  view: number
+  brightSentence: number
+  /** Whether the reader has fallen silent in mid-sentence. */
+  isStalled: boolean
+  /** The last spoken command that was taken; a new object each time. */
+  command: { kind: SpokenCommand } | null
+  finishedBy: 'end' | 'button' | null
+}
+
+export const IDLE_SNAPSHOT: Required<ReadingSnapshot> = {
+  state: 'idle',
+  cursor: 0,
+  sentenceIndex: 0,
+  progress: 0,
+  offer: null,
+  view: 0,
+  brightSentence: 0,
+  isStalled: false,
+  command: null,
+  finishedBy: null,
 }
 
 /** One reading of one script: idle → running ⇄ paused → finished. It owns no timer. */
 export class ReadingSession {
   private state: ReadingState = 'idle'
   private readonly place: Place
+  private finishedBy: 'end' | 'button' = 'end'
   private runningSince = 0
   private elapsedAtLastRun = 0
   private notRunningMs = 0
@@ -45,10 +75,26 @@ export class ReadingSession {
     return this.place.follower.hints
   }
 
-  snapshot(): ReadingSnapshot {
+  get index(): ScriptIndex {
+    return this.place.follower.index
+  }
+
+  get termHelp(): TermHelp {
+    return this.place.follower.termHelp
+  }
+
+  /** The latest utterance, open or just closed, in whatever state it was heard. */
+  alignment(heardFrom = 0): Alignment {
+    return this.place.follower.alignment(heardFrom)
+  }
+
+  snapshot(): Required<ReadingSnapshot> {
     const { cursor, sentenceIndex, offer } = this.place
     const progress = this.options.mode === 'sentence' ? this.place.progress : 0
-    return { state: this.state, cursor, sentenceIndex, progress, offer }
+    const { state } = this
+    const finishedBy = state === 'finished' ? this.finishedBy : null
+    const view = { view: cursor, brightSentence: sentenceIndex, finishedBy }
+    return { ...IDLE_SNAPSHOT, state, cursor, sentenceIndex, progress, offer, ...view }
   }
 
   elapsedMs(): number {
@@ -90,7 +136,9 @@ export class ReadingSession {
 
   finish(): void {
     this.tick()
-    if (this.state !== 'idle') this.enter('finished')
+    if (this.state === 'idle') return
+    this.finishedBy = 'button'
+    this.enter('finished')
   }
 
   back(): void {
@@ -106,17 +154,35 @@ export class ReadingSession {
     if (this.state === 'running' && this.place.isAtEnd) this.enter('finished')
   }
 
-  /** During a reading a tap only moves forward. Otherwise it is where a new reading begins. */
+  /** Takes sentence mode's offer, or else skips to the next sentence. */
+  next(): void {
+    const { offer, sentenceIndex } = this.place
+    if (offer !== null) this.continueHere()
+    else if (sentenceIndex + 1 < this.script.sentences.length) this.returnTo(sentenceIndex + 1)
+  }
+
+  /** Back or a skip to this sentence. While running, a stray touch must move nothing. */
   tapSentence(index: number): void {
-    if (this.state === 'idle' || this.state === 'finished') this.beginAt(index)
-    else if (index > this.place.sentenceIndex) this.place.jumpToSentence(index)
+    if (this.state === 'paused') this.returnTo(index)
+    else if (this.state !== 'running') this.beginAt(index)
+  }
+
+  /** The same reading on the edited script, with its state, its clock and its place. */
+  carryOnto(script: ParsedScript): ReadingSession {
+    const carried = new ReadingSession(script, this.options, this.now)
+    carried.beginAt(
+      findSentenceAgain(this.script, this.place.sentenceIndex, script),
+      this.elapsedMs()
+    )
+    carried.enter(this.state)
+    return carried
   }
 
   /** Makes ready for a new reading, from this sentence. */
-  beginAt(index: number): void {
+  beginAt(index: number, elapsedMs = 0): void {
     this.enter('idle')
-    this.elapsedBefore = 0
-    this.scrolledUntil = 0
+    this.elapsedBefore = elapsedMs
+    this.scrolledUntil = elapsedMs
     this.place.jumpToSentence(index)
   }
 
@@ -159,6 +225,7 @@ export class ReadingSession {
     this.runningSince = this.now()
     this.state = state
     if (state !== 'running') return
+    this.finishedBy = 'end'
     this.elapsedAtLastRun = this.elapsedBefore
     this.notRunningMs = this.runningSince - this.elapsedBefore
   }
