@@ -13,7 +13,7 @@ import { GUTTER, type Geometry } from './geometry'
 import { clamp } from '@/lib/collections'
 import { offsetInLine } from '@/lib/script/layout'
 import { sentenceAround, type ParsedScript } from '@/lib/script/parse'
-import type { Span } from '@/lib/script/sentences'
+import type { Span } from '@/lib/script/spans'
 
 type Props = {
   script: ParsedScript
@@ -64,7 +64,7 @@ export const ScriptLayer = memo(function ScriptLayer({
       .onEnd(({ x, y }) => {
         const line = lines[Math.floor(position.get() + (y - readingTop) / lineHeight)]
         const ems = ((isMirrored ? width - x : x) - GUTTER) / fontSize
-        if (line) onTapSentence?.(sentenceAround(script, offsetInLine(script.body, line, ems)))
+        if (line) onTapSentence?.(sentenceAround(script, offsetInLine(script.shown, line, ems)))
       })
     return Gesture.Race(drag, tap)
   }, [

@@ -2,7 +2,7 @@ import { memo, type ReactElement } from 'react'
 import { Platform, StyleSheet, Text } from 'react-native'
 import { GUTTER } from './geometry'
 import type { ParsedScript } from '@/lib/script/parse'
-import type { Span } from '@/lib/script/sentences'
+import type { Span } from '@/lib/script/spans'
 import { shadeLine, type Marks } from '@/lib/script/shading'
 import { SCRIPT_FONT, STAGE } from '@/lib/theme'
 

@@ -54,7 +54,7 @@ export function ScriptLines({
 
   // The first frame needs no lines beyond the screen.
   const linesAhead = useDeferredValue(2, 1) * linesInView
-  const lines = useLines(script.body, emsPerLine, Math.max(focus, inView), linesAhead)
+  const lines = useLines(script.shown, emsPerLine, Math.max(focus, inView), linesAhead)
   const position = useGlide({ lines, linesInView, focus, scrollCpm, resetKey })
   const onDrag = useCallback(
     (line: number) => setDragged({ offset: lines[line]?.start ?? 0, resetKey }),

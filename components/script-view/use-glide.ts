@@ -9,7 +9,7 @@ import {
 } from 'react-native-reanimated'
 import { clamp } from '@/lib/collections'
 import { lineAt } from '@/lib/script/layout'
-import type { Span } from '@/lib/script/sentences'
+import type { Span } from '@/lib/script/spans'
 
 type Glide = {
   lines: Span[]

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useReducer } from 'react'
 import { LineLayout } from '@/lib/script/layout'
-import type { Span } from '@/lib/script/sentences'
+import type { Span } from '@/lib/script/spans'
 import { afterFrame, inSlices } from '@/lib/time'
 
 /** The lines as far as `extra` past the offset's own. The rest follow between other work. */

@@ -1,6 +1,6 @@
 import { LineBreaker } from 'linebreak'
 import glyphWidths from './glyph-widths.json'
-import type { Span } from './sentences'
+import type { Span } from './spans'
 import { countBelow } from '@/lib/collections'
 
 const WIDTHS: Record<number, number | undefined> = glyphWidths

@@ -59,7 +59,7 @@ test('lines cover the script, part no pair, and show all of its visible text', (
       const shown = lines
         .flatMap((line) => shadeLine(script, line, marksOf(script, cursor, 0)))
         .map(({ text }) => text)
-      expect(shown.join('').replace(/\s/g, '')).toBe(body.replace(/\s/g, ''))
+      expect(shown.join('').replace(/\s/g, '')).toBe(script.shown.replace(/[\s\u200e]/g, ''))
     })
   )
 })

@@ -1,5 +1,6 @@
+import { withoutMarks } from './markdown'
 import type { ParsedScript } from './parse'
-import type { Span } from './sentences'
+import type { Span } from './spans'
 import { clamp, countBelow } from '@/lib/collections'
 
 type Shade = 'behind' | 'matched' | 'current' | 'ahead' | 'direction'
@@ -25,7 +26,7 @@ export function marksIn({ start, end }: Span, marks: Marks): Marks {
 }
 
 export function shadeLine(
-  { body, directions }: ParsedScript,
+  { shown: body, optional: directions }: ParsedScript,
   line: Span,
   marks: Marks
 ): { text: string; shade: Shade }[] {
@@ -42,7 +43,7 @@ export function shadeLine(
   ]
   const cuts = [...new Set(edges.map((edge) => clamp(edge, line.start, end)))].sort((a, b) => a - b)
   return cuts.slice(0, -1).map((from, at) => ({
-    text: body.slice(from, cuts[at + 1]).replace(/\t/g, ' '),
+    text: withoutMarks(body.slice(from, cuts[at + 1])).replace(/\t/g, ' '),
     shade: notes.some((note) => note.start <= from && from < note.end)
       ? 'direction'
       : shadeAt(from, marks),

@@ -1,3 +1,5 @@
+import { replaceRadicals } from './radicals'
+
 /** A Han character, a digit or a whole word, normalised, with its UTF-16 span in the text. */
 export type Token = { key: string; start: number; end: number; isWord: boolean }
 
@@ -43,7 +45,7 @@ export function sizeOf(token: Token): number {
 
 function classify(code: number): Character {
   const char = String.fromCodePoint(code)
-  const key = char.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase()
+  const key = replaceRadicals(char).normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase()
   const character = { kind: kindOf(char, key), key }
   characters.set(code, character)
   return character
