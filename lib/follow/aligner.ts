@@ -13,7 +13,7 @@ const PLAIN_RULE_TOKENS = 12
 /** After `count` tokens of the utterance, the reader was put at `position`. */
 type Restart = { count: number; position: number }
 
-/** Aligns the current utterance with the script, redoing only the tokens that a result changes. */
+/** Aligns one utterance with the script, redoing only the tokens that a result changes. */
 export class Aligner {
   transcript = EMPTY_TRANSCRIPT
   private restarts: Restart[] = []
@@ -82,7 +82,8 @@ export class Aligner {
       rate(this.history[count], this.closedCount + count)[0]
     const matches: AlignedMatch[] = []
     let link = bestAfter(tokens.length)
-    for (let heardTo; (heardTo = this.endOf(link)) > heardFrom;) {
+    for (let heardTo; (heardTo = link.heardCount - this.closedCount) > heardFrom;) {
+      if (!link.previous && heardTo <= 0) break
       if (link.match) {
         const { from, to, kind, length } = link.match
         matches.push({ heardFrom: heardTo - length, heardTo, from, to, kind, inStep: link.inStep })

@@ -19,14 +19,15 @@ const KEPT_LINKS = 64
 /** Tells where in the script the reader was last heard. Positions count tokens. */
 export class Follower {
   readonly coverage: Coverage
-  private readonly aligner: Aligner
+  private aligner: Aligner
   private readonly mishearings: Mishearings
   private readonly credited = new WeakSet<Link>()
   private asWritten = new Set<number>()
   termHelp: TermHelp
-  private closed: Alignment | null = null
+  private closed: Aligner | null = null
   private best: Link | null = null
   private isOverhearing = false
+  private isOpen = false
 
   constructor(
     readonly index: ScriptIndex,
@@ -50,7 +51,7 @@ export class Follower {
   hear(text: string, cursor: number): number | null {
     if (this.isOverhearing) this.aligner.restartAt(cursor)
     this.isOverhearing = false
-    this.closed = null
+    this.isOpen = true
     const links = this.aligner.align(text, this.termHelp.corrections, cursor)
     this.best = links[0]
     const link =
@@ -63,7 +64,7 @@ export class Follower {
 
   /** Takes speech that must not move the cursor, now or when the recogniser sends it again. */
   overhear(text: string, cursor: number): void {
-    this.closed = null
+    this.isOpen = true
     this.isOverhearing = true
     this.aligner.align(text, this.termHelp.corrections, cursor)
     this.best = null
@@ -71,7 +72,15 @@ export class Follower {
 
   /** The latest utterance, open or just closed. `heardFrom` spares tracing a long one whole. */
   alignment(heardFrom = 0): Alignment {
-    return this.closed ?? { ...this.aligner.trace(heardFrom), command: null }
+    const aligner = this.isOpen ? this.aligner : (this.closed ?? this.aligner)
+    return { ...aligner.trace(heardFrom), command: null }
+  }
+
+  /** Aligns a late revision in place of the last closed utterance. It moves nothing. */
+  revise(text: string, cursor: number, heardFrom = 0): Alignment {
+    const aligner = (this.closed ??= new Aligner(this.index))
+    aligner.align(text, this.termHelp.corrections, cursor)
+    return { ...aligner.trace(heardFrom), command: null }
   }
 
   /** Ends the utterance, and returns it with the corrections applied. */
@@ -79,8 +88,9 @@ export class Follower {
     const { text, tokens } = this.aligner.transcript
     const wording = this.termHelp.correct(text, tokens, this.asWritten)
     this.mishearings.collect(this.best, this.aligner)
-    this.closed = this.alignment()
-    this.aligner.close()
+    this.closed = this.aligner
+    this.aligner = this.aligner.next()
+    this.isOpen = false
     this.asWritten = new Set()
     forgetOldLinks(this.best)
     return wording

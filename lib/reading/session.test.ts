@@ -50,6 +50,20 @@ test('words heard while paused never move the cursor, even when they are sent ag
   expect(readSoFar()).toBe('早晨各位')
 })
 
+test('an utterance is aligned across a Back, after the end, and again when it is revised', () => {
+  const { session, readSoFar } = read('今日講到呢度。多謝大家收睇。')
+  const starts = ({ matches }) => matches.map(({ heardFrom, from }) => [heardFrom, from])
+  session.partial('今日講到')
+  session.back()
+  session.final('今日講到今日講到')
+  expect(starts(session.alignment())).toEqual([0, 1, 2, 3, 4, 5, 6, 7].map((at) => [at, at % 4]))
+  session.finish()
+  session.final('呢度')
+  expect(starts(session.alignment(-1)).flat()).toEqual([-1, 3, 0, 4, 1, 5])
+  expect(session.revise('呢度多謝').matches.at(-1)).toMatchObject({ heardTo: 4, to: 8 })
+  expect(readSoFar()).toBe('今日講到')
+})
+
 test('Reread reopens a finished reading', () => {
   const { session, readSoFar } = read('今日講到呢度。多謝收睇。')
   session.final('今日講到呢度多謝收睇')

@@ -6,7 +6,7 @@ import type { Suggestion } from '@/lib/follow/mishearings'
 import type { ScriptIndex } from '@/lib/follow/script-index'
 import type { TermHelp } from '@/lib/follow/term-help'
 import type { FollowMode, Locale, TermInput } from '@/lib/model'
-import type { ParsedScript } from '@/lib/script/parse'
+import { positionAt, type ParsedScript } from '@/lib/script/parse'
 
 export type ReadingState = 'idle' | 'running' | 'paused' | 'finished'
 
@@ -86,6 +86,11 @@ export class ReadingSession {
   /** The latest utterance, open or just closed, in whatever state it was heard. */
   alignment(heardFrom = 0): Alignment {
     return this.place.follower.alignment(heardFrom)
+  }
+
+  /** Aligns a late revision in place of the last closed utterance. It moves nothing. */
+  revise(text: string, heardFrom = 0): Alignment {
+    return this.place.follower.revise(text, positionAt(this.script, this.place.cursor), heardFrom)
   }
 
   snapshot(): Required<ReadingSnapshot> {
