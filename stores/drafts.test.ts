@@ -1,22 +1,55 @@
-import { pass } from '@/test/clock'
-import { launch } from '@/test/launch'
-import { storage } from '@/test/mocks/async-storage'
+import { canUndo, drafts, editCues, undoEdit, writeCues } from './drafts'
+import { DATE } from '@/test/records'
 
-const cue = (text) => ({ startMs: 0, endMs: 1000, text })
+const BLANK = {
+  id: 'd',
+  scriptId: 's',
+  scriptTitle: 'Lesson 1',
+  createdAt: DATE,
+  source: 'rehearsal',
+  isEdited: false,
+} as const
+const cues = (...texts) => texts.map((text) => ({ startMs: 0, endMs: 1000, text }))
 
-test('edits within one frame show at once, and the last is stored', async () => {
-  const app = await launch({ drafts: [{ cues: [cue('早晨')] }] })
-  app.replaceCues('draft0', 0, 1, [cue('午安')])
-  app.replaceCues('draft0', 0, 1, [cue('晚安')])
-  expect(app.drafts.find('draft0').cues).toEqual([cue('晚安')])
-  await pass(100)
-  expect(storage.all('draft')).toMatchObject([{ cues: [cue('晚安')] }])
+async function afterRestart() {
+  await new Promise(setImmediate)
+  await drafts.load()
+  return drafts.find('d')
+}
+
+beforeEach(() => drafts.load())
+
+test('logging makes the draft at its first cue, replaces its tail, and is no edit', async () => {
+  writeCues(BLANK, 0, [])
+  expect(drafts.all()).toEqual([])
+  writeCues(BLANK, 0, cues('早晨', '各位'))
+  writeCues(BLANK, 1, cues('各位同學', '上堂'))
+  expect(canUndo(drafts.find('d'))).toBe(false)
+  expect(await afterRestart()).toEqual({ ...BLANK, cues: cues('早晨', '各位同學', '上堂') })
+})
+
+test('edits are undone one by one, back to a draft that was never edited', async () => {
+  writeCues(BLANK, 0, cues('早晨'))
+  editCues('d', () => cues('午安'))
+  editCues('d', () => cues('晚安'))
+  undoEdit('d')
+  expect(drafts.find('d')).toMatchObject({ isEdited: true, cues: cues('午安') })
+  undoEdit('d')
+  undoEdit('d')
+  expect(await afterRestart()).toMatchObject({ isEdited: false, cues: cues('早晨') })
+})
+
+test('Undo never takes away speech that was logged after the edit', async () => {
+  writeCues(BLANK, 0, cues('早晨'))
+  editCues('d', () => cues('午安'))
+  writeCues(BLANK, 1, cues('各位'))
+  undoEdit('d')
+  expect(await afterRestart()).toMatchObject({ isEdited: true, cues: cues('午安', '各位') })
 })
 
 test('a draft deleted just after an edit stays deleted', async () => {
-  const app = await launch({ drafts: [{ cues: [cue('早晨')] }] })
-  app.replaceCues('draft0', 0, 1, [cue('午安')])
-  await app.drafts.remove('draft0')
-  await pass(100)
-  expect(storage.all('draft')).toEqual([])
+  writeCues(BLANK, 0, cues('早晨'))
+  editCues('d', () => cues('午安'))
+  await drafts.remove('d')
+  expect(await afterRestart()).toBeUndefined()
 })

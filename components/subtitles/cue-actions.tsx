@@ -8,7 +8,8 @@ import { flex, Row } from '@/components/ui/row'
 import type { Cue } from '@/lib/model'
 import { strings } from '@/lib/strings'
 import { halve, merge } from '@/lib/subtitles/cues'
-import { drafts, replaceCues } from '@/stores/drafts'
+import { replaceCues } from '@/lib/subtitles/editing'
+import { drafts, editCues } from '@/stores/drafts'
 import { askToDelete, showError } from '@/stores/notices'
 
 export type CueActionsProps = {
@@ -32,19 +33,19 @@ export const CueActions = memo(function CueActions({
   function split(): void {
     const cue = cueAt(index)
     const halves = cue && halve(cue)
-    if (halves) replaceCues(draftId, index, 1, halves)
+    if (halves) editCues(draftId, (cues) => replaceCues(cues, index, 1, halves))
     else showError(text.errors.tooShort)
   }
 
   function mergeWithNext(): void {
     const [cue, next] = [cueAt(index), cueAt(index + 1)]
-    if (cue && next) replaceCues(draftId, index, 2, [merge(cue, next)])
+    if (cue && next) editCues(draftId, (cues) => replaceCues(cues, index, 2, [merge(cue, next)]))
   }
 
   async function remove(): Promise<void> {
     const cue = cueAt(index)
     if (cue && (await askToDelete(text.deleteCueTitle, cue.text)))
-      replaceCues(draftId, index, 1, [])
+      editCues(draftId, (cues) => replaceCues(cues, index, 1, []))
   }
 
   const actions = [

@@ -18,7 +18,7 @@ export const CueRow = memo(function CueRow(props: CueActionsProps): ReactElement
 
 /** It watches its own cue, so that an edit draws nothing but text again. */
 function CueText({ draftId, index }: { draftId: string; index: number }): ReactElement | null {
-  const cue = useDraft(draftId, (draft) => draft.cues[index])
+  const cue = useDraft(draftId)?.cues[index]
   if (!cue) return null
   return (
     <>

@@ -4,8 +4,8 @@ import { Text } from '@/components/ui/text'
 import type { SubtitleDraft } from '@/lib/model'
 import { strings } from '@/lib/strings'
 import { clip, shift } from '@/lib/subtitles/cues'
-import { formatTimecode, parseShift, readCueForm } from '@/lib/subtitles/editing'
-import { changeCues, replaceCues } from '@/stores/drafts'
+import { formatTimecode, parseShift, readCueForm, replaceCues } from '@/lib/subtitles/editing'
+import { editCues } from '@/stores/drafts'
 
 type Props = { draft: SubtitleDraft; onClose(): void }
 
@@ -26,7 +26,7 @@ export function EditCueSheet({ draft, index, onClose }: Props & { index: number 
       onSave={(form) => {
         const edited = readCueForm(draft.cues, index, form)
         if ('reason' in edited) return { field: edited.field, message: text.errors[edited.reason] }
-        replaceCues(draft.id, index, 1, [edited])
+        editCues(draft.id, (cues) => replaceCues(cues, index, 1, [edited]))
         return null
       }}
     />
@@ -46,7 +46,7 @@ export function ShiftSheet({ draft, onClose }: Props): ReactElement {
         if (byMs === null) return { field: 'seconds', message: text.errors.badShift }
         if (draft.cues[0].endMs + byMs <= 0)
           return { field: 'seconds', message: text.errors.beforeZero }
-        changeCues(draft.id, (cues) => clip(shift(cues, byMs), Infinity))
+        editCues(draft.id, (cues) => clip(shift(cues, byMs), Infinity))
         return null
       }}>
       <Text variant="note">{text.shiftHint}</Text>

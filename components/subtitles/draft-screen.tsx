@@ -20,7 +20,7 @@ const text = strings.subtitles
 
 export function DraftScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>()
-  const draft = useDraft(id, (found) => found)
+  const draft = useDraft(id)
   const [open, setOpen] = useState<OpenSheet | null>(null)
   // A split or a merge changes the list only at its far end, which can wait.
   const count = useDeferredValue(draft?.cues.length ?? 0)

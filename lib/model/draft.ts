@@ -9,6 +9,8 @@ export const cueSchema = z.object({
   heard: z.string().optional(),
   /** A fluff that was then said again, or a spoken command. */
   mark: z.enum(['repeat', 'command']).optional(),
+  /** The user chose this text, so a later correction leaves it alone. */
+  edited: z.literal(true).optional(),
 })
 
 /** A draft of a take, or of a part of the reference audio, has that file's id. */

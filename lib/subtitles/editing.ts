@@ -43,3 +43,7 @@ export function readCueForm(cues: Cue[], index: number, form: CueForm): Cue | Cu
   const text = form.text.trim()
   return text ? { startMs, endMs, text } : { field: 'text', reason: 'emptyText' }
 }
+
+export function replaceCues(cues: Cue[], index: number, count: number, by: Cue[]): Cue[] {
+  return [...cues.slice(0, index), ...by, ...cues.slice(index + count)]
+}
