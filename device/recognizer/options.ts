@@ -1,9 +1,5 @@
-import {
-  ExpoSpeechRecognitionModule,
-  type ExpoSpeechRecognitionOptions,
-  type SetCategoryOptions,
-} from 'expo-speech-recognition'
 import { Platform } from 'react-native'
+import type { Attempt } from './contract'
 import type { Locale } from '@/lib/model'
 
 const GOOGLE_TAGS: Record<Locale, string[]> = {
@@ -15,33 +11,18 @@ const ANDROID_13 = 33
 
 /** Before Android 13 the speech service opens the microphone itself, and one side gets silence. */
 export function canListenWhileRecording(): boolean {
-  return Platform.OS !== 'android' || Platform.Version >= ANDROID_13
+  return Platform.OS !== 'android' || isAndroid13OrLater()
 }
 
-/** The tags to try, in order. */
-export function tagsFor(locale: Locale): string[] {
-  return Platform.OS === 'ios' ? [locale] : GOOGLE_TAGS[locale]
+export function isAndroid13OrLater(): boolean {
+  return Platform.OS === 'android' && Platform.Version >= ANDROID_13
 }
 
-export function optionsFor(lang: string, hints: string[]): ExpoSpeechRecognitionOptions {
-  return {
-    lang,
-    contextualStrings: hints,
-    continuous: true,
-    interimResults: true,
-    maxAlternatives: 1,
-    addsPunctuation: true,
-    iosCategory: Platform.OS === 'ios' ? sharedCategory() : undefined,
-  }
-}
-
-/** Each start sets the audio session, so one that a recording has set up is handed back as it is. */
-function sharedCategory(): SetCategoryOptions {
-  const current = ExpoSpeechRecognitionModule.getAudioSessionCategoryAndOptionsIOS()
-  if (current.category === 'playAndRecord') return current
-  return {
-    category: 'playAndRecord',
-    categoryOptions: ['defaultToSpeaker'],
-    mode: 'videoRecording',
-  }
+/**
+ * The ways to ask for a language, best first. Apple's server ends a run each minute, and each new
+ * run resets the audio session under a take. iOS ignores the wish where a locale has no model.
+ */
+export function attemptsFor(locale: Locale): Attempt[] {
+  if (Platform.OS === 'ios') return [true, false].map((isOnDevice) => ({ tag: locale, isOnDevice }))
+  return GOOGLE_TAGS[locale].map((tag) => ({ tag, isOnDevice: false }))
 }

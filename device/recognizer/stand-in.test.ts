@@ -1,9 +1,9 @@
-import { createScriptedRecognizer } from './stand-in'
+import { createStandIn } from './stand-in'
 import { pass } from '@/test/clock'
 
 test('it replays its steps, and goes on after a stop from where it was', async () => {
   const events: string[] = []
-  const recognizer = createScriptedRecognizer(
+  const recognizer = createStandIn(
     [
       { afterMs: 100, text: '早晨' },
       { afterMs: 100, text: '早晨各位', isFinal: true },
@@ -26,7 +26,7 @@ test.each(['unavailable', 'busy', 'denied'] as const)('%s ends the listening', a
     { afterMs: 100, error: code },
     { afterMs: 100, text: '早晨' },
   ]
-  await createScriptedRecognizer(steps, listener).start('zh-HK', [])
+  await createStandIn(steps, listener).start('zh-HK', [])
   await pass(1000)
   expect(listener.mock.calls).toEqual([[{ type: 'error', code }]])
 })

@@ -1,7 +1,7 @@
 import { countBelow } from '@/lib/collections'
 import { tokenize, type Token } from '@/lib/script/tokens'
 
-type Transcript = { text: string; tokens: Token[] }
+export type Transcript = { text: string; tokens: Token[] }
 
 export const EMPTY_TRANSCRIPT: Transcript = { text: '', tokens: [] }
 
@@ -10,22 +10,27 @@ const MAX_DRIFT = 12
 
 /**
  * Reads a recogniser's next version of its text. Only what changed is tokenised again; `shared`
- * counts the leading tokens that both versions have.
+ * counts the leading tokens that both versions have, and `untouched` those of them whose spelling
+ * and punctuation are the same too.
  */
-export function revise(before: Transcript, text: string): Transcript & { shared: number } {
+export function revise(
+  before: Transcript,
+  text: string
+): Transcript & { shared: number; untouched: number } {
   let same = Math.min(before.text.length, text.length)
   for (let step = 4; before.text.slice(0, same) !== text.slice(0, same); step *= 2) {
     same = Math.max(0, same - step)
   }
   // The last token inside the common text may be a word that has since grown.
-  let shared = Math.max(
+  const untouched = Math.max(
     0,
     countBelow(before.tokens.length, (at) => before.tokens[at].end, same + 1) - 1
   )
-  const tail = tokenize(text, shared === 0 ? 0 : before.tokens[shared - 1].end)
-  const tokens = before.tokens.slice(0, shared).concat(tail)
+  const tail = tokenize(text, untouched === 0 ? 0 : before.tokens[untouched - 1].end)
+  const tokens = before.tokens.slice(0, untouched).concat(tail)
+  let shared = untouched
   while (shared < tokens.length && tokens[shared].key === before.tokens[shared]?.key) shared++
-  return { text, tokens, shared }
+  return { text, tokens, shared, untouched }
 }
 
 /**

@@ -1,87 +1,202 @@
-import { EMPTY_TRANSCRIPT, restatedCount, revise } from './transcript'
-import { joinKeys, type Token } from '@/lib/script/tokens'
+import { compare, isDigit } from './comparison'
+import {
+  finalStartsAfresh,
+  isFinalSentAgain,
+  partialStartsAfresh,
+  PAUSE_MS,
+  type Change,
+} from './fresh-start'
+import { EMPTY_TRANSCRIPT, revise, type Transcript } from './transcript'
+import { countBelow } from '@/lib/collections'
 
-export type SpeechEvent =
-  | { type: 'partial'; text: string }
-  | { type: 'final'; text: string; startMs: number; endMs: number }
-
-const FRESH_START_GAP_MS = 700
-const FRESH_START_TOKENS = 4
-const MS_PER_TOKEN = 250
-const LEADING_PUNCTUATION = /^[\s,.!?;:，。！？；：、」』”)）]+/
+export type Utterance = {
+  /** A partial, its final and its revisions share one id. */
+  id: number
+  text: string
+  /** For each token of the text, when it, or the guess that it replaced, first arrived. */
+  arrivals: number[]
+  startMs: number
+  endMs: number
+}
 
 /**
- * Turns any platform's results into one shape: a partial is the current utterance, a final
- * closes it, and no word is sent in two finals.
+ * A partial is the whole open utterance, and a final closes it. A revision is new text for one that
+ * is already closed. A partial or a revision is empty when the recogniser took all its words back.
+ */
+export type SpeechEvent = Utterance & { type: 'partial' | 'final' | 'revision' }
+
+/** An utterance as a stretch of the platform's text, up to the token `to`. */
+type Stretch = { id: number; to: number; text: string; startMs: number }
+
+const MS_PER_TOKEN = 250
+const TRAILING_MARKS = /^[^\s\p{Ps}\p{Pi}\p{Sc}#@]*/u
+const INSIDE_NUMBER = /^[.,:]?$/
+
+/**
+ * Turns any platform's results into utterances. Together, each in its last version, they hold the
+ * platform's text exactly: no word is lost, and none is sent twice.
  */
 export class Utterances {
-  private transcript = EMPTY_TRANSCRIPT
-  /** The start of the platform's text that has already gone out in finals. */
-  private closed: Token[] = []
-  private open: { text: string; words: string; startMs: number } | null = null
+  private transcript: Transcript = EMPTY_TRANSCRIPT
+  private arrivals: number[] = []
+  /** The closed utterances that the platform's text still holds, and may yet revise. */
+  private closed: Stretch[] = []
+  private open: Stretch | null = null
+  private isSettled = false
+  private hadPartials = false
+  private sendsPartials = false
   private changedAt = -Infinity
-  private lastFinal = ''
+  private lastEndMs = -Infinity
+  private nextId = 0
 
   constructor(
     private readonly emit: (event: SpeechEvent) => void,
     private readonly now: () => number
   ) {}
 
-  result(text: string, isFinal: boolean): void {
-    const next = revise(this.transcript, text)
-    const isRepeat = isFinal && joinKeys(next.tokens) === this.lastFinal
-    if (next.tokens.length === 0 || isRepeat) return isFinal ? this.close() : undefined
-
-    if (!isFinal && this.startsAfresh(next.tokens)) this.end()
-    // A final rewrites the text it follows, however little of it survives.
-    const restated =
-      restatedCount(this.closed, next.tokens) || Math.min(this.closed.length, next.tokens.length)
-    this.transcript = next
-    if (restated > 0) this.closed = next.tokens.slice(0, restated)
-    const rest = restated === 0 ? text : text.slice(next.tokens[restated - 1].end)
-    if (restated < next.tokens.length) {
-      this.update(
-        rest.replace(LEADING_PUNCTUATION, '').trim(),
-        next.tokens.slice(restated),
-        isFinal
-      )
-    }
-    if (isFinal) this.end()
-    this.lastFinal = isFinal ? joinKeys(next.tokens) : ''
+  /** When the open utterance will have paused for long enough to close. */
+  get closesAt(): number | null {
+    return this.open && this.changedAt + PAUSE_MS
   }
 
-  /** Closes the utterance at a pause. The platform may go on repeating its words. */
+  result(text: string, isMarkedFinal: boolean, confidence?: number): void {
+    this.tick()
+    this.sendsPartials ||= !isMarkedFinal
+    // Chrome on Android sends no partials, but marks each guess as a final with no confidence.
+    const isFinal = isMarkedFinal && (confidence !== 0 || this.sendsPartials)
+    let next = revise(this.transcript, text)
+    if (next.tokens.length > 0) {
+      let change = this.changeTo(next)
+      if (this.startsAfresh(change, isFinal)) {
+        this.end()
+        next = { ...next, shared: 0, untouched: 0 }
+        change = this.changeTo(next)
+      }
+      this.hadPartials ||= !isFinal
+      this.adopt(next, change)
+      this.sendRevisions(next.untouched)
+      this.updateOpen(isFinal)
+    }
+    if (!isFinal) return
+    this.close()
+    this.isSettled = true
+  }
+
+  /** Time has passed: closes the open utterance if the speaker has paused. */
+  tick(): void {
+    if (this.now() >= (this.closesAt ?? Infinity)) this.close()
+  }
+
+  /** Closes the open utterance. The platform may go on repeating its words. */
   close(): void {
-    if (!this.open) return
-    const { text, startMs } = this.open
+    const stretch = this.open
+    if (!stretch) return
+    const from = this.closedTokens()
     this.open = null
-    this.closed = this.transcript.tokens
-    this.emit({ type: 'final', text, startMs, endMs: this.changedAt })
+    this.closed.push(stretch)
+    this.send('final', stretch, from)
   }
 
   /** The platform's text is over, and its next result starts from nothing. */
   end(): void {
     this.close()
     this.transcript = EMPTY_TRANSCRIPT
+    this.arrivals = []
     this.closed = []
-    this.lastFinal = ''
+    this.isSettled = false
+    this.hadPartials = false
   }
 
-  private startsAfresh(next: Token[]): boolean {
-    const before = this.transcript.tokens
-    if (before.length === 0 || restatedCount(before, next) > 0) return false
-    const collapsed = before.length >= FRESH_START_TOKENS && next.length * 2 < before.length
-    return collapsed || !this.open || this.now() - this.changedAt >= FRESH_START_GAP_MS
+  private changeTo({ tokens, shared }: Transcript & { shared: number }): Change {
+    const earlier = this.transcript.tokens
+    return {
+      ...compare(earlier, tokens, shared),
+      earlier: earlier.length,
+      later: tokens.length,
+      restMs: this.now() - this.changedAt,
+    }
   }
 
-  private update(text: string, tokens: Token[], isFinal: boolean): void {
-    const now = this.now()
-    const words = joinKeys(tokens)
-    const before = this.open
-    // The first result comes once its words have been spoken, so the speech began that much earlier.
-    const startMs = before?.startMs ?? Math.max(this.changedAt, now - tokens.length * MS_PER_TOKEN)
-    if (words !== before?.words && !(isFinal && before)) this.changedAt = now
-    this.open = { text, words, startMs }
-    if (!isFinal && text !== before?.text) this.emit({ type: 'partial', text })
+  private startsAfresh(change: Change, isFinal: boolean): boolean {
+    if (this.isSettled) return !(isFinal && isFinalSentAgain(change, this.hadPartials))
+    return isFinal ? finalStartsAfresh(change) : partialStartsAfresh(change)
+  }
+
+  /** Carries each word's time, and the end of each closed utterance, over to the new text. */
+  private adopt(next: Transcript, { shared, origins, earlier, later }: Change): void {
+    this.transcript = next
+    if (shared === earlier && shared === later) return
+    const carried = origins.map((origin) => this.arrivals[origin])
+    this.arrivals.length = shared
+    for (let at = shared; at < later; at++) this.arrivals.push(carried[at - shared] ?? this.now())
+    for (let at = this.closed.length - 1; this.closed[at]?.to >= shared; at--) {
+      const stretch = this.closed[at]
+      const to = shared + countBelow(origins.length, (index) => origins[index], stretch.to)
+      stretch.to = this.endOfNumber(to)
+    }
+    this.changedAt = this.now()
+  }
+
+  /** "twenty", a pause and "five" may come back as 25, which stays in one utterance. */
+  private endOfNumber(from: number): number {
+    const { text, tokens } = this.transcript
+    let to = from
+    while (isDigit(tokens[to - 1]) && isDigit(tokens[to])) {
+      if (!INSIDE_NUMBER.test(text.slice(tokens[to - 1].end, tokens[to].start))) break
+      to++
+    }
+    return to
+  }
+
+  private sendRevisions(untouched: number): void {
+    const first = countBelow(this.closed.length, (at) => this.closed[at].to, untouched)
+    for (let at = first; at < this.closed.length; at++) {
+      const stretch = this.closed[at]
+      const from = this.closed[at - 1]?.to ?? 0
+      const text = this.textOf(from, stretch.to)
+      if (text === stretch.text) continue
+      stretch.text = text
+      this.send('revision', stretch, from)
+    }
+  }
+
+  private updateOpen(isFinal: boolean): void {
+    const from = this.closedTokens()
+    const to = this.transcript.tokens.length
+    const text = this.textOf(from, to)
+    if (this.open) this.open.to = to
+    if (text === (this.open?.text ?? '')) return
+    const { id, startMs } = this.open ?? { id: this.nextId++, startMs: this.startOf(from, to) }
+    const stretch = { id, startMs, to, text }
+    this.open = text === '' ? null : stretch
+    if (!isFinal || !this.open) this.send('partial', stretch, from)
+  }
+
+  /** The first result comes once its words have been spoken, so the speech began that much earlier. */
+  private startOf(from: number, to: number): number {
+    return Math.max(this.lastEndMs, this.arrivals[from] - (to - from) * MS_PER_TOKEN)
+  }
+
+  private closedTokens(): number {
+    return this.closed.at(-1)?.to ?? 0
+  }
+
+  private textOf(from: number, to: number): string {
+    return from < to ? this.transcript.text.slice(this.cutAt(from), this.cutAt(to)).trim() : ''
+  }
+
+  /** Marks between two tokens go with the first, but for an opening quote or a currency sign. */
+  private cutAt(index: number): number {
+    const { text, tokens } = this.transcript
+    if (index === 0 || index === tokens.length) return index === 0 ? 0 : text.length
+    const { end } = tokens[index - 1]
+    return end + TRAILING_MARKS.exec(text.slice(end, tokens[index].start))![0].length
+  }
+
+  private send(type: SpeechEvent['type'], { id, to, text, startMs }: Stretch, from: number): void {
+    const arrivals = this.arrivals.slice(from, to)
+    const endMs = Math.max(startMs, arrivals.at(-1) ?? startMs)
+    if (type === 'final') this.lastEndMs = endMs
+    this.emit({ type, id, text, arrivals, startMs, endMs })
   }
 }

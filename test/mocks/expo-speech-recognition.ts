@@ -2,6 +2,12 @@ import { Platform } from 'react-native'
 import { permissions } from './permissions'
 
 const LATENCY_MS = 50
+const SERVER_LIMIT_MS = 60_000
+const DEFAULT_CATEGORY = {
+  category: 'playAndRecord',
+  categoryOptions: ['allowBluetooth', 'defaultToSpeaker'],
+  mode: 'measurement',
+}
 
 let listeners: [string, any][] = []
 
@@ -18,10 +24,17 @@ export const speech = {
   /** The final that a stop brings out, if any. */
   finalAtStop: null as string | null,
   audioSession: {} as any,
+  /** Whether iOS can recognise the locale on the device. A `missing` model is supported, but absent. */
+  model: 'installed' as 'installed' | 'missing' | 'unsupported',
+  /** How often a start has set and activated the iOS audio session. */
+  sessionResets: 0,
+  /** Android's formatting in the latest run. */
+  formatting: null as string | null,
 
   reset() {
     Object.assign(this, { phase: 'off', starts: [], overlaps: 0, aborts: 0, sendsEnd: true })
     this.refuse = () => null
+    Object.assign(this, { model: 'installed', sessionResets: 0, formatting: null })
     this.finalAtStop = null
     this.audioSession = { category: 'soloAmbient', categoryOptions: [], mode: 'default' }
   },
@@ -35,6 +48,11 @@ export const speech = {
   result(transcript, isFinal = false) {
     if (this.phase !== 'listening') throw new Error(`Nothing is listening to “${transcript}”`)
     this.send('result', { isFinal, results: transcript ? [{ transcript, segments: [] }] : [] })
+  },
+  /** On the library's scale, -2 to 10. It is sent only to a run that asked for it. */
+  volume(value) {
+    const isWanted = this.starts.at(-1)?.volumeChangeEventOptions?.enabled
+    if (this.phase === 'listening' && isWanted) this.send('volumechange', { value })
   },
   fail(error) {
     this.send('error', { error, message: '' })
@@ -55,13 +73,19 @@ export const ExpoSpeechRecognitionModule = {
     if (speech.phase !== 'off') speech.overlaps++
     speech.phase = 'starting'
     speech.starts.push(options)
-    if (options.iosCategory) speech.audioSession = options.iosCategory
+    const run = speech.starts.length
+    const setUpError = Platform.OS === 'ios' ? setUpIos(options) : setUpAndroid(options)
     setTimeout(() => {
-      const error = speech.refuse(options)
+      const error = setUpError ?? speech.refuse(options)
       if (error === 'hang' || speech.phase !== 'starting') return
       if (error) return speech.fail(error)
       speech.phase = 'listening'
       speech.send('start')
+      if (Platform.OS !== 'ios' || isOnDevice(options)) return
+      setTimeout(() => {
+        if (speech.starts.length === run && speech.phase === 'listening')
+          speech.fail('audio-capture')
+      }, SERVER_LIMIT_MS)
     }, LATENCY_MS)
   },
   stop() {
@@ -77,10 +101,27 @@ export const ExpoSpeechRecognitionModule = {
     speech.aborts++
     setTimeout(() => speech.fail('aborted'), LATENCY_MS)
   },
-  getAudioSessionCategoryAndOptionsIOS() {
+  setCategoryIOS(category) {
     if (Platform.OS !== 'ios') throw new Error('Only on iOS')
-    return speech.audioSession
+    speech.audioSession = category
   },
   getSpeechRecognizerPermissionsAsync: () => permissions.check('speech'),
   requestSpeechRecognizerPermissionsAsync: () => permissions.request('speech'),
+}
+
+const isOnDevice = (options) =>
+  options.requiresOnDeviceRecognition && speech.model !== 'unsupported'
+
+function setUpIos(options) {
+  speech.audioSession = options.iosCategory ?? DEFAULT_CATEGORY
+  speech.sessionResets++
+  return isOnDevice(options) && speech.model === 'missing' ? 'service-not-allowed' : null
+}
+
+/** Intent options are looked up by reflection, and formatting came with Android 13. */
+function setUpAndroid({ addsPunctuation, androidIntentOptions }) {
+  const chosen = androidIntentOptions?.EXTRA_ENABLE_FORMATTING
+  if (Number(Platform.Version) < 33) return chosen ? 'audio-capture' : null
+  speech.formatting = chosen ?? (addsPunctuation ? 'quality' : null)
+  return null
 }

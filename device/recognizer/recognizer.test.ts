@@ -1,13 +1,15 @@
 import { Platform } from 'react-native'
-import { ExpoRecognizer } from './expo'
+import { createRecognizer } from './recognizer'
 import { pass } from '@/test/clock'
 import { speech } from '@/test/mocks/expo-speech-recognition'
-import { killApp } from '@/test/mocks/system'
+import { permissions } from '@/test/mocks/permissions'
+import { killApp, setAndroidVersion } from '@/test/mocks/system'
 
 const isIos = Platform.OS === 'ios'
 
 let events
 let recognizer
+let logged
 
 const ofType = (wanted) => events.filter(({ type }) => type === wanted)
 const texts = (type) => ofType(type).map(({ text }) => text)
@@ -35,7 +37,10 @@ const end = () => speech.end()
 beforeEach(() => {
   killApp()
   events = []
-  recognizer = new ExpoRecognizer((event) => events.push(event))
+  logged = []
+  Object.assign(permissions.status, { microphone: 'granted', speech: 'granted' })
+  const write = (_, entry) => logged.push(String(entry))
+  recognizer = createRecognizer((event) => events.push(event), { note: write, error: write })
 })
 
 afterEach(() => expect(speech.overlaps).toBe(0))
@@ -108,8 +113,13 @@ describe('every stream becomes one final for each utterance', () => {
     await play(['早晨', '早晨各位', 900])
     expect(texts('final')).toEqual([])
     await pass(200)
-    expect(ofType('final')).toEqual([
-      { type: 'final', text: '早晨各位', startMs: firstAt - 500, endMs: firstAt + 200 },
+    expect(ofType('final')).toMatchObject([
+      {
+        text: '早晨各位',
+        arrivals: [firstAt, firstAt, firstAt + 200, firstAt + 200],
+        startMs: firstAt - 500,
+        endMs: firstAt + 200,
+      },
     ])
   })
 })
@@ -136,8 +146,8 @@ describe('options', () => {
     speech.refuse = () => 'language-not-supported'
     await listen()
     await pass(5000)
-    expect(tags()).toEqual(isIos ? ['zh-HK'] : ['yue-Hant-HK', 'zh-HK'])
-    expect(errors()).toEqual(['unavailable'])
+    expect(tags()).toEqual(isIos ? ['zh-HK', 'zh-HK'] : ['yue-Hant-HK', 'zh-HK'])
+    expect(errors()).toEqual(['language'])
   })
 
   test('a new language ends the run before it starts another', async () => {
@@ -148,28 +158,80 @@ describe('options', () => {
     expect(speech.phase).toBe('listening')
   })
 
-  test('iOS is handed back the audio session that a recording has set', async () => {
-    const session = {
-      category: 'playAndRecord',
-      categoryOptions: ['mixWithOthers'],
-      mode: 'default',
-    }
-    speech.audioSession = session
+  test('a refusal of the first attempt leads to the second, which later starts use at once', async () => {
+    speech.refuse = () => (speech.starts.length === 1 ? 'service-not-allowed' : null)
     await listen()
-    expect(speech.starts[0].iosCategory).toEqual(isIos ? session : undefined)
+    await play([500, () => recognizer.stop(), 500])
+    await listen()
+    expect([errors(), speech.phase, speech.starts.length]).toEqual([[], 'listening', 3])
+    expect(speech.starts[2]).toEqual({ ...speech.starts[1], lang: 'zh-HK' })
   })
+
+  test('levels come in dB below full scale, and only while listening is wanted', async () => {
+    await listen()
+    for (const value of [-2.12, -2, 4, 10]) speech.volume(value)
+    void recognizer.stop()
+    speech.volume(5)
+    expect(ofType('level').map(({ db }) => db)).toEqual([-60, -60, -30, 0])
+  })
+
+  if (isIos) {
+    test.each(['soloAmbient', 'playAndRecord'])(
+      'the category is the same after %s',
+      async (category) => {
+        speech.audioSession = {
+          category,
+          categoryOptions: ['mixWithOthers'],
+          mode: 'videoRecording',
+        }
+        await listen()
+        expect(speech.audioSession).toEqual({
+          category: 'playAndRecord',
+          categoryOptions: ['allowBluetooth', 'defaultToSpeaker'],
+          mode: 'default',
+        })
+      }
+    )
+
+    test.each([
+      ['installed', 1],
+      ['unsupported', 3],
+      ['missing', 4],
+    ] as const)('with the model %s, 150 s set the audio session %i times', async (model, count) => {
+      speech.model = model
+      await listen()
+      await pass(150_000, 250)
+      expect([speech.sessionResets, speech.phase, errors()]).toEqual([count, 'listening', []])
+    })
+
+    test('a model that fails to load gives way to the server', async () => {
+      speech.refuse = (options) => (options.requiresOnDeviceRecognition ? 'audio-capture' : null)
+      await listen()
+      await pass(1000)
+      expect([speech.phase, errors()]).toEqual(['listening', []])
+    })
+  } else {
+    test.each([
+      [34, 'latency'],
+      [31, null],
+    ])('API %i listens, with %s formatting', async (version, formatting) => {
+      setAndroidVersion(version)
+      await listen()
+      expect([speech.phase, speech.formatting]).toEqual(['listening', formatting])
+    })
+  }
 })
 
 describe('errors', () => {
   test.each([
-    ['not-allowed', 'denied', 1],
-    ['service-not-allowed', 'unavailable', 1],
+    ['not-allowed', 'service-off', 1],
+    ['service-not-allowed', 'service-off', 2],
     ['interrupted', 'interrupted', 1],
     ['busy', 'busy', 3],
     ['audio-capture', 'busy', 3],
-    ['network', 'unavailable', 3],
+    ['network', 'network', 3],
     ['too-many-requests', 'unavailable', 3],
-    ['hang', 'unavailable', 3],
+    ['hang', 'unavailable', 2],
   ])('%s is reported once as %s, after %i tries', async (error, code, tries) => {
     speech.refuse = () => error
     const settled = jest.fn()
@@ -181,6 +243,43 @@ describe('errors', () => {
     speech.refuse = () => null
     await listen()
     expect(speech.phase).toBe('listening')
+  })
+
+  test.each(['not-allowed', 'service-not-allowed'])(
+    '%s with no permission is denied',
+    async (error) => {
+      permissions.status.microphone = 'denied'
+      speech.refuse = () => error
+      await listen()
+      await pass(1000)
+      expect(errors()).toEqual(['denied'])
+    }
+  )
+
+  test('a start that hangs is called slow within 2 s, and given up within 9 s', async () => {
+    speech.refuse = () => 'hang'
+    await listen()
+    await pass(1900)
+    expect(events).toEqual([{ type: 'slow' }])
+    await pass(7000)
+    expect(events).toEqual([{ type: 'slow' }, { type: 'error', code: 'unavailable' }])
+  })
+
+  test('a prompt start, a restart and a start that was called off are never slow', async () => {
+    await listen()
+    await play([end, 3000, () => recognizer.stop(), 500])
+    speech.refuse = () => 'hang'
+    await listen()
+    await play([() => recognizer.stop(), 3000])
+    expect(events).toEqual([])
+  })
+
+  test('the log has the causes, and no speech or hints', async () => {
+    await listen('zh-HK', ['長洲'])
+    speech.refuse = () => 'network'
+    await play(['早晨', () => speech.fail('network'), 5000])
+    expect(logged).toEqual(expect.arrayContaining(['error network', 'gave up: network']))
+    expect(logged.join()).not.toMatch(/早晨|長洲/)
   })
 
   test('the wait between tries doubles', async () => {
