@@ -1,16 +1,8 @@
 import { create } from 'zustand'
+import { discardQuestion, type Question } from '@/lib/question'
 import { strings } from '@/lib/strings'
 
 type Toast = { message: string; tone: 'info' | 'error' }
-
-type Question = {
-  title: string
-  message: string
-  /** Without it, the dialog only informs. */
-  confirmLabel?: string
-  cancelLabel?: string
-  isDestructive?: boolean
-}
 
 type Notices = {
   toast: Toast | null
@@ -27,8 +19,9 @@ export function showError(message: string): void {
   useNotices.setState({ toast: { message, tone: 'error' } })
 }
 
-export function dismissToast(): void {
-  useNotices.setState({ toast: null })
+/** Takes this message down if it is the one showing. */
+export function dismissToast(message: string): void {
+  if (useNotices.getState().toast?.message === message) useNotices.setState({ toast: null })
 }
 
 export function ask(question: Question): Promise<boolean> {
@@ -51,12 +44,5 @@ export function askToDelete(
 }
 
 export function askToDiscardChanges(): Promise<boolean> {
-  const { unsavedTitle: title, unsavedMessage: message, discard, keepEditing } = strings.common
-  return ask({
-    title,
-    message,
-    confirmLabel: discard,
-    cancelLabel: keepEditing,
-    isDestructive: true,
-  })
+  return ask(discardQuestion(strings))
 }

@@ -39,6 +39,12 @@ export function retryFailedWrites(): void {
   }
 }
 
+/** Loading starts from what is stored, so no write of an earlier run may follow it. */
+export function forgetPendingWrites(): void {
+  latest.clear()
+  failed.clear()
+}
+
 /** A list that lives in memory, in order, and is written through to its records. */
 export function createStoredList<Item extends { id: string }>(
   records: Collection<Item>,

@@ -13,10 +13,11 @@ import {
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button } from './button'
+import { TapCover, useAcceptTap } from './double-tap-guard'
 import { flex, Row } from './row'
 import { Text } from './text'
 import { OnStage, usePalette } from '@/hooks/use-palette'
-import { strings } from '@/lib/strings'
+import { useStrings } from '@/hooks/use-strings'
 import { BACKDROP, RADIUS, SPACE } from '@/lib/theme'
 
 type Props = {
@@ -43,6 +44,8 @@ export function Sheet({ title, variant = 'sheet', onClose, children }: Props): R
 }
 
 function Panel({ title, variant, onClose, children }: Props): ReactElement {
+  const strings = useStrings()
+  const accept = useAcceptTap()
   const { sheet, rule } = usePalette()
   const { top, bottom, left, right } = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
@@ -61,12 +64,14 @@ function Panel({ title, variant, onClose, children }: Props): ReactElement {
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        onPress={(event) => accept(event) && onClose()}
         style={[StyleSheet.absoluteFill, variant !== 'low' && styles.backdrop]}
       />
       <View style={[styles.room, room, isDialog && styles.middle, isAtSide && styles.side]}>
         <Dialog.Content
           aria-describedby={undefined}
+          // The backdrop closes the sheet, and knows a double tap.
+          onInteractOutside={(event) => event.preventDefault()}
           style={StyleSheet.flatten([
             styles.panel,
             size,
@@ -97,6 +102,7 @@ function Panel({ title, variant, onClose, children }: Props): ReactElement {
           </ScrollView>
         </Dialog.Content>
       </View>
+      {Platform.OS === 'web' && <TapCover />}
     </KeyboardAvoidingView>
   )
 }

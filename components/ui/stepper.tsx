@@ -7,8 +7,8 @@ import { Button } from './button'
 import { flex, Row } from './row'
 import { Text } from './text'
 import { usePalette } from '@/hooks/use-palette'
+import { useStrings } from '@/hooks/use-strings'
 import { clamp } from '@/lib/collections'
-import { strings } from '@/lib/strings'
 import { TARGET } from '@/lib/theme'
 
 type Props = {
@@ -27,6 +27,7 @@ export function Stepper({
   range: { min, max, step },
   onChange,
 }: Props): ReactElement {
+  const strings = useStrings()
   const palette = usePalette()
   function set(wanted: number): void {
     const next = clamp(Number(wanted.toFixed(2)), min, max)
@@ -42,6 +43,7 @@ export function Stepper({
         <Button
           size="icon"
           variant="ghost"
+          repeats
           icon={Minus}
           label={strings.common.less(label)}
           disabled={value <= min}
@@ -66,6 +68,7 @@ export function Stepper({
         <Button
           size="icon"
           variant="ghost"
+          repeats
           icon={Plus}
           label={strings.common.more(label)}
           disabled={value >= max}
