@@ -11,7 +11,7 @@ const LARGE_UNITS: Record<string, number> = { 萬: 1e4, 万: 1e4, 億: 1e8, 亿:
 const LARGEST = 1e12
 
 export const CHINESE_NUMBER =
-  /(百分之)?([一二三四五六七八九兩两十廿卅百零][零〇一二三四五六七八九兩两十廿卅百千萬万億亿]{0,23})(?:[點点]([零〇一二三四五六七八九]+))?/g
+  /(百分之)?([一二三四五六七八九兩两十廿卅百千萬万零][零〇一二三四五六七八九兩两十廿卅百千萬万億亿]{0,23})(?:[點点]([零〇一二三四五六七八九]{1,12}))?/g
 
 /** The value of a number such as 兩萬三千, 廿五 or 三千五; null for a string of bare digits. */
 export function parseChinese(text: string): number | null {
@@ -29,7 +29,8 @@ export function parseChinese(text: string): number | null {
     const unit = SMALL_UNITS[char] ?? LARGE_UNITS[char]
     if (char in SMALL_UNITS) section += (digit || 1) * unit
     else {
-      total = total < unit ? (total + section + digit) * unit : total + (section + digit) * unit
+      total =
+        total < unit ? (total + section + digit || 1) * unit : total + (section + digit) * unit
       section = 0
     }
     digit = 0
@@ -42,12 +43,12 @@ export function parseChinese(text: string): number | null {
 export function spellChinese(value: number): string[] {
   if (value >= LARGEST) return []
   const full = value === 0 ? '零' : cardinal(value).replace(/^一十/, '十')
+  const short = full.replace(/([百千萬][一二三四五六七八九])[十百千]$/, '$1')
   return [
     full,
-    full
-      .replace(/二十(?=[一二三四五六七八九])/, '廿')
-      .replace(/三十(?=[一二三四五六七八九])/, '卅'),
-    full.replace(/([百千萬][一二三四五六七八九])[十百千]$/, '$1'),
+    full.replace(/二十/, '廿').replace(/三十(?=[一二三四五六七八九])/, '卅'),
+    short,
+    short.replace(/^一(?=[百千萬][一二三四五六七八九]$)/, ''),
     ...Object.entries({ 萬: 1e4, 億: 1e8 })
       .filter(([, unit]) => value >= unit && value % (unit / 100) === 0)
       .map(([name, unit]) => `${value / unit}${name}`),

@@ -11,6 +11,7 @@ const WORDS = new Map<string, NumberWord>(
   ])
 )
 const LARGEST = 1e12
+const MAX_WORDS = 24
 
 /** Reads the number that starts at `from`: its value, and the index just after its last word. */
 export function parseEnglish(words: string[], from: number): (NumberWord & { to: number }) | null {
@@ -18,7 +19,8 @@ export function parseEnglish(words: string[], from: number): (NumberWord & { to:
   let group = 0
   let room = Infinity
   let found = null
-  for (let at = from; at < words.length && !found?.isOrdinal; at++) {
+  const end = Math.min(words.length, from + MAX_WORDS)
+  for (let at = from; at < end && !found?.isOrdinal; at++) {
     if (words[at] === 'and' && found && room >= 100) continue
     const word = WORDS.get(words[at])
     if (!word || (word.value < 100 && word.value >= room)) break
@@ -31,12 +33,17 @@ export function parseEnglish(words: string[], from: number): (NumberWord & { to:
   return found
 }
 
-/** The ways in which a whole number is said in English, as an amount and as a year. */
+/** The ways in which a whole number is said in English, as an amount, and in pairs as a year is. */
 export function spellEnglish(value: number, isOrdinal: boolean): string[] {
   if (value >= LARGEST) return []
   if (isOrdinal) return [toWordsOrdinal(value)]
   const amount = toWords(value)
   const spellings = [amount, amount.replace(/(hundred|thousand),? ([a-z-]+)$/, '$1 and $2')]
+  if (/^one (hundred|thousand|million)/.test(amount))
+    spellings.push(spellings[1].replace('one', 'a'))
+  if (value > 100 && value < 1000 && value % 100 >= 10) {
+    spellings.push(`${toWords(Math.floor(value / 100))} ${toWords(value % 100)}`)
+  }
   if (value < 1000 || value >= 10000) return spellings
   const [century, year] = [Math.floor(value / 100), value % 100]
   const rest = year === 0 ? 'hundred' : `${year < 10 ? 'oh ' : ''}${toWords(year)}`

@@ -1,69 +1,75 @@
-import { toOrdinal, toWords } from 'number-to-words'
-import { CHINESE_NUMBER, parseChinese, spellChinese } from './chinese-numbers'
-import { parseEnglish, spellEnglish } from './english-numbers'
+import { toOrdinal } from 'number-to-words'
+import { AMOUNT, amountOf, sayAmountInChinese, sayAmountInEnglish } from './amount-numbers'
+import { CHINESE_NUMBER, parseChinese } from './chinese-numbers'
+import { CHINESE_DATES, ENGLISH_DATES, type Rule } from './date-numbers'
+import { parseEnglish } from './english-numbers'
 import type { Locale } from '@/lib/model'
 import { positionAt, type ParsedScript } from '@/lib/script/parse'
 
 /** Other ways to say the tokens between two positions. */
 type Rewording = { from: number; to: number; texts: string[] }
 
-const DIGITS = /(\$ ?)?(\d{1,3}(?:,\d{3})+|\d+)(?:\.(\d+))?( ?%|(?:st|nd|rd|th)\b)?/gi
-const MAX_DIGITS = 12
+/** Bounds the index of a script that is all figures. Later ones are followed as written. */
+const MAX_TEXTS_PER_RULE = 20_000
 
-/** Finds each number in the script, and lists the other ways a recogniser may write it. */
+const ENGLISH: Rule[] = [[AMOUNT, (match) => say(match, sayAmountInEnglish)], ...ENGLISH_DATES]
+const CHINESE: Rule[] = [
+  [AMOUNT, (match) => say(match, sayAmountInChinese)],
+  [CHINESE_NUMBER, chineseAsDigits],
+  [new RegExp(`${CHINESE_NUMBER.source}[蚊元塊块]`, 'g'), chineseAsDigits],
+  ...CHINESE_DATES,
+]
+
+/** Finds each number, price, date and time, and lists the other ways that it may be heard. */
 export function rewordNumbers(script: ParsedScript, locale: Locale): Rewording[] {
-  const body = script.body.replace(/[！-～]/g, (char) => char.normalize('NFKC'))
-  const english = locale === 'en-US'
-  const find = (pattern: RegExp, reword: (match: string[]) => string[]): Rewording[] =>
-    Array.from(body.matchAll(pattern), (match) => ({
-      from: positionAt(script, match.index),
-      to: positionAt(script, match.index + match[0].length),
-      texts: reword(match),
-    }))
-  const digits = find(DIGITS, ([, dollar, digits, fraction, suffix]) => {
-    const whole = digits.replace(/,/g, '')
-    if (whole.length > MAX_DIGITS) return []
-    return english
-      ? sayInEnglish(whole, fraction, suffix, Boolean(dollar))
-      : sayInChinese(Number(whole), fraction, Boolean(suffix?.includes('%')))
-  })
-  const words = english ? englishWordsAsDigits(script) : find(CHINESE_NUMBER, chineseAsDigits)
-  return [...digits, ...words].filter(({ from, to }) => from < to)
+  const text = script.shown.replace(/[！-～￠-￥]/g, (char) => char.normalize('NFKC'))
+  const isEnglish = locale === 'en-US'
+  const rewordings = isEnglish ? englishAsDigits(script) : []
+  for (const [pattern, reword] of isEnglish ? ENGLISH : CHINESE) {
+    let left = MAX_TEXTS_PER_RULE
+    for (const match of text.matchAll(pattern)) {
+      const from = positionAt(script, match.index)
+      const to = positionAt(script, match.index + match[0].length)
+      const texts = [...new Set(reword(match))]
+      if (from < to && texts.length > 0) rewordings.push({ from, to, texts })
+      if ((left -= texts.length) < 0) break
+    }
+  }
+  return rewordings
 }
 
-function sayInChinese(value: number, fraction: string | undefined, isPercent: boolean): string[] {
-  const spellings = spellChinese(value).map((whole) => (fraction ? `${whole}點${fraction}` : whole))
-  return isPercent ? [...spellings, ...spellings.map((text) => `百分之${text}`)] : spellings
+function say(match: string[], sayAmount: typeof sayAmountInEnglish): string[] {
+  const amount = amountOf(match)
+  return amount ? sayAmount(amount) : []
 }
 
-function chineseAsDigits([, percent, whole, fraction]: string[]): string[] {
+function chineseAsDigits([all, percent, whole, fraction = '']: string[]): string[] {
   const value = parseChinese(whole)
-  if (value === null || (value < 10 && !percent && !fraction)) return []
-  return [`${value}${fraction ?? ''}`, ...sayInChinese(value, fraction, Boolean(percent))]
+  if (value === null || (value < 10 && all === whole)) return []
+  const amount = { whole: String(value), fraction, scale: 1, unit: percent ? '%' : '' }
+  return [value + fraction, ...sayAmountInChinese(amount)]
 }
 
-function sayInEnglish(whole: string, fraction = '', suffix = '', isDollars: boolean): string[] {
-  const oneByOne = (digits: string): string => [...digits].map((digit) => toWords(digit)).join(' ')
-  const spellings = [...spellEnglish(Number(whole), /[a-z]/i.test(suffix)), oneByOne(whole)]
-  const tails = fraction ? [`point ${oneByOne(fraction)}`, toWords(fraction.slice(0, 2))] : ['']
-  const unit = isDollars ? 'dollars' : suffix.includes('%') ? 'percent' : ''
-  return spellings.flatMap((text) =>
-    tails.flatMap((tail) => [`${text} ${tail}`, `${text} ${tail} ${unit}`])
-  )
-}
-
-function englishWordsAsDigits({ tokens }: ParsedScript): Rewording[] {
+function englishAsDigits({ tokens }: ParsedScript): Rewording[] {
   const words = tokens.map((token) => token.key)
   const rewordings: Rewording[] = []
   for (let from = 0; from < words.length; from++) {
     const number = parseEnglish(words, from)
     if (!number || !Number.isSafeInteger(number.value)) continue
-    const texts = [number.isOrdinal ? toOrdinal(number.value) : String(number.value)]
-    const hasUnit = /^(dollars?|percent)$/.test(words[number.to] ?? '')
-    rewordings.push({ from, to: number.to, texts })
+    const { value, isOrdinal, to } = number
+    const texts = isOrdinal ? [toOrdinal(value), `${value}`] : [`${value}`]
+    rewordings.push({ from, to, texts })
     // "$25" and "25%" stand for the unit too.
-    if (hasUnit) rewordings.push({ from, to: number.to + 1, texts })
-    from = number.to - 1
+    if (/^(dollars?|pounds?|euros?|bucks|percent)$/.test(words[to] ?? '')) {
+      rewordings.push({ from, to: to + 1, texts: [...texts, `${value}.00`] })
+    }
+    if (words.slice(to, to + 3).join(' ') === 'and a half') {
+      rewordings.push({ from, to: to + 3, texts: [`${value}.5`, `${value} 1/2`] })
+    }
+    // Recognisers write "5 million".
+    const count = /illion$/.test(words[to - 1]) && parseEnglish(words.slice(from, to - 1), 0)
+    if (count) rewordings.push({ from, to: to - 1, texts: [`${count.value}`] })
+    from = to - 1
   }
   return rewordings
 }

@@ -15,8 +15,8 @@ type Findings = { hidden: Span[]; spaces: Span[]; optional: Span[] }
 type Node = ReturnType<MarkdownParser['parse']>['topNode']
 
 const MARK = /[*_`\\>]|~~|\]\(|^\s*[-+#]/
-/** Matching marks takes the square of their number, and no prose has this many in a line. */
 const MAX_MARKS = 500
+const DEEPLY_NESTED = /^(?![-*\s]*$)(?:\s*(?:>|[-+*]\s|\d+[.)]\s)){8}/
 const RULE = /^\s*(?:```\w*|={3,}|\|[-:| ]+\|)\s*$/
 const TABLE_ROW = /^\s*\|.*\|\s*$/
 const SPACE_IN_HTML = /&nbsp;|<br ?\/?>/gi
@@ -50,7 +50,7 @@ function readLine(line: string, offset: number, { hidden, spaces, optional }: Fi
   if (TABLE_ROW.test(line)) {
     for (const { start, end } of findSpans(line, /\|/g)) spaces.push(span(start, end))
   }
-  if (!MARK.test(line) || line.split(/[*_`~[<>+-]/, MAX_MARKS).length === MAX_MARKS) return
+  if (!MARK.test(line) || isOverloaded(line)) return
 
   function hideEnds({ firstChild, lastChild }: Node): void {
     hidden.push(span(firstChild!.from, firstChild!.to), span(lastChild!.from, lastChild!.to))
@@ -69,7 +69,7 @@ function readLine(line: string, offset: number, { hidden, spaces, optional }: Fi
     .parse(asWritersMeanIt(line))
     .iterate({
       enter({ name, from, to, node }) {
-        const withSpace = span(from, line[to] === ' ' ? to + 1 : to)
+        const withSpace = span(from, /\s/.test(line[to] ?? '') ? to + 1 : to)
         if (name.startsWith('ATXHeading') || name === 'Strikethrough') optional.push(span(from, to))
         if (/^(Emphasis|StrongEmphasis|InlineCode|Strikethrough|Autolink)$/.test(name))
           hideEnds(node)
@@ -80,6 +80,11 @@ function readLine(line: string, offset: number, { hidden, spaces, optional }: Fi
         else if (name === 'ListMark' && !/\d/.test(line[from])) hidden.push(withSpace)
       },
     })
+}
+
+/** Matching marks takes the square of their number, and no prose has so many in a line. */
+function isOverloaded(line: string): boolean {
+  return DEEPLY_NESTED.test(line) || line.split(/[*_`~[<>+-]/, MAX_MARKS).length === MAX_MARKS
 }
 
 /**

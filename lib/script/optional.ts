@@ -24,6 +24,7 @@ const SENTENCE_MARK = /[。,!?;…]|\.$/
 
 const LABEL =
   /^([\s\u200e]*)([\p{L}\d .'’&\u200e]{1,30}?)(?: ?[(（][^()（）]{0,30}[)）])?\u200e*[:：](?![/\d])/u
+const MAX_LABEL = 70
 const ROLE =
   /^(?:(?:narrator|host|guest|speaker|presenter|interviewer|teacher|student|vo|v\.o\.|voice ?over)|[男女]?(?:主持人?|旁白|嘉賓|來賓|主播|記者|司儀|講者|老師|學生)|[男女甲乙丙問答])(?: ?[\dA-Z甲乙])?$/i
 const NAME = /^\p{Lu}[\p{L}.'’]*(?: (?:&|\d+|\p{Lu}[\p{L}.'’]*)){0,2}$|^\p{Script=Han}{2,4}$/u
@@ -68,7 +69,7 @@ function isHeading(written: string, line: string, hasSmallWords: boolean): boole
 
 /** How much of the line is a speaker's name and its colon. A list item has no speaker. */
 function labelLength(written: string, line: string): number {
-  const match = LABEL.exec(line)
+  const match = LABEL.exec(line.slice(0, MAX_LABEL))
   if (!match) return 0
   const name = withoutMarks(match[2]).normalize('NFKC').trim()
   const { length } = match[0]
