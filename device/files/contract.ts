@@ -1,7 +1,10 @@
 import type { ByteSink, ByteSource } from '@/lib/take/media'
 
-/** `camera` and `exports` are temporary; `takes` and `audio` are kept. */
-export type Folder = 'camera' | 'takes' | 'audio' | 'exports'
+/**
+ * `camera` and `recorder` are where the libraries record; `exports` is temporary; `takes` and
+ * `audio` are kept.
+ */
+export type Folder = 'camera' | 'recorder' | 'takes' | 'audio' | 'exports'
 
 export type FileRef = { folder: Folder; name: string }
 
@@ -22,4 +25,6 @@ export type Files = {
   remove(file: FileRef): Promise<void>
   /** Deletes what libraries leave behind. */
   sweep(): Promise<void>
+  /** Keeps recordings out of the phone's cloud backup. Call it at each launch. */
+  keepOutOfBackups(): Promise<void>
 }

@@ -1,8 +1,12 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system'
+import { getFreeDiskStorageAsync } from 'expo-file-system/legacy'
+import { Platform } from 'react-native'
+import { excludeFromBackup } from './backup'
 import type { FileRef, Files, Folder } from './contract'
 
 export const files: Files = {
-  freeBytes: async () => Paths.availableDiskSpace ?? null,
+  // `Paths.availableDiskSpace` leaves out the gigabytes that iOS would purge for a recording.
+  freeBytes: () => getFreeDiskStorageAsync().catch(() => null),
 
   list: async (folder) =>
     directoryOf(folder)
@@ -54,6 +58,11 @@ export const files: Files = {
     // Each continuous recognition run on Android leaves its audio in the cache.
     for (const entry of Paths.cache.list()) if (/^temp_.*\.pcm$/.test(entry.name)) entry.delete()
   },
+
+  async keepOutOfBackups() {
+    const folders = ['recorder', 'takes', 'audio'] as const
+    await Promise.all(folders.map((folder) => excludeFromBackup(directoryOf(folder).uri)))
+  },
 }
 
 function fileOf({ folder, name }: FileRef): File {
@@ -63,6 +72,7 @@ function fileOf({ folder, name }: FileRef): File {
 function directoryOf(folder: Folder): Directory {
   const [root, name] = {
     camera: [Paths.cache, 'Camera'] as const,
+    recorder: [Paths.document, Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio'] as const,
     exports: [Paths.cache, 'Exports'] as const,
     takes: [Paths.document, 'Takes'] as const,
     audio: [Paths.document, 'Reference'] as const,

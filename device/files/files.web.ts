@@ -62,6 +62,8 @@ export const files: Files = {
   remove: async (file) => (await database()).delete(STORE, rangeOf(file)),
 
   async sweep() {},
+
+  async keepOutOfBackups() {},
 }
 
 async function put({ folder, name }: FileRef, position: number, chunk: Blob): Promise<void> {

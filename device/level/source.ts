@@ -12,6 +12,7 @@ export const WORKS_WHILE_RECORDING: boolean = false
  */
 export async function openLevelSource(): Promise<LevelSource | null> {
   const options = { ...RecordingPresets.LOW_QUALITY, isMeteringEnabled: true }
+  // eslint-disable-next-line import/namespace -- the rule misreads this default export
   const recorder = new AudioModule.AudioRecorder({
     ...options,
     ...(Platform.OS === 'ios' ? options.ios : options.android),

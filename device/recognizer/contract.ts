@@ -55,7 +55,9 @@ export type Engine = {
   release(): void
 }
 
-export type EngineListener = {
+export type EngineFactory = (listener: EngineListener, log: Log) => Engine
+
+type EngineListener = {
   onStart(): void
   onResult(text: string, isFinal: boolean, confidence?: number): void
   onLevel(db: number): void

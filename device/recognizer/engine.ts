@@ -1,15 +1,14 @@
 import { ExpoSpeechRecognitionModule as Speech } from 'expo-speech-recognition'
-import type { Engine, EngineListener } from './contract'
+import type { EngineFactory } from './contract'
 import { isAndroid13OrLater } from './options'
 import { RECORDING_CATEGORY } from '@/device/audio-session'
 import { LEVEL_INTERVAL_MS } from '@/device/level/contract'
 import { clamp } from '@/lib/collections'
-import type { Log } from '@/lib/log'
 
 /** iOS spreads -60 to 0 dB over -2 to 10, to resemble what Android's speech service reports. */
 const VOLUME = { least: -2, most: 10, dbPerStep: 5 }
 
-export function createEngine(listener: EngineListener, _log: Log): Engine {
+export const createEngine: EngineFactory = (listener) => {
   Speech.addListener('start', () => listener.onStart())
   Speech.addListener('result', ({ results, isFinal }) =>
     listener.onResult(results[0]?.transcript ?? '', isFinal)

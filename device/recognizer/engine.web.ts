@@ -1,6 +1,5 @@
-import type { Engine, EngineListener } from './contract'
+import type { Engine, EngineFactory } from './contract'
 import { createLevelMeter } from '@/device/level/meter'
-import type { Log } from '@/lib/log'
 import { BrowserResults } from '@/lib/speech/browser-results'
 
 type Events = {
@@ -23,7 +22,7 @@ type Recognition = Pick<Engine, 'stop' | 'abort'> & {
 declare const window: Record<'SpeechRecognition' | 'webkitSpeechRecognition', new () => Recognition>
 
 /** The Web Speech API itself: the library's web module passes on only one result of each event. */
-export function createEngine(listener: EngineListener, log: Log): Engine {
+export const createEngine: EngineFactory = (listener, log) => {
   const meter = createLevelMeter((db) => listener.onLevel(db), log)
   let recognition: Recognition | undefined
   let subscription: AbortController | undefined

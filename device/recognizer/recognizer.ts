@@ -142,7 +142,7 @@ class PlatformRecognizer implements Recognizer {
     this.utterances.end()
     release(this.whenEnded)
     // Each platform has one code for both a missing permission and a service that refuses.
-    if (verdict === 'service-off' && (await lacksPermission())) verdict = 'denied'
+    if (verdict === 'service-off' && (await lacksPermission(this.log))) verdict = 'denied'
     this.enter('resting', RESTART_GAP_MS * 2 ** (retries?.failures ?? 0), () => this.beginRun())
     if (verdict && retries === this.wanted?.retries) this.giveUp(verdict)
   }
@@ -172,10 +172,10 @@ class PlatformRecognizer implements Recognizer {
   }
 }
 
-async function lacksPermission(): Promise<boolean> {
+async function lacksPermission(log: Log): Promise<boolean> {
   const statuses = await Promise.all([
-    askSystem('microphone', 'check'),
-    askSystem('speech', 'check'),
+    askSystem('microphone', 'check', log),
+    askSystem('speech', 'check', log),
   ])
   return statuses.some((status) => status !== 'granted')
 }

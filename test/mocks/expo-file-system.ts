@@ -3,11 +3,16 @@ const ROOMY = 20 * 2 ** 30
 export const disk = {
   files: new Map<string, Uint8Array>(),
   folders: new Set<string>(),
+  notBackedUp: new Set<string>(),
   freeBytes: ROOMY,
+  /** The part of the free space that iOS has filled with what it can delete. */
+  purgeableBytes: 0,
   /** Makes writes through a file handle fail, whatever the free space. */
   failsWrites: false,
   reset() {
     this.files.clear()
+    this.notBackedUp.clear()
+    this.purgeableBytes = 0
     this.folders = new Set([Paths.cache.uri, Paths.document.uri])
     this.mend()
   },
@@ -110,9 +115,12 @@ export const Paths = {
   cache: new Directory('file:///cache'),
   document: new Directory('file:///document'),
   get availableDiskSpace() {
-    return disk.freeBytes
+    return disk.freeBytes - disk.purgeableBytes
   },
 }
+
+/** `expo-file-system/legacy`. */
+export const legacy = { getFreeDiskStorageAsync: async () => disk.freeBytes }
 
 function contentOf(uri) {
   const bytes = disk.files.get(uri)

@@ -1,16 +1,20 @@
-type Status = 'granted' | 'denied' | 'undetermined'
+/** `askable` is Android's denial that allows a new prompt: "Only this time" has run out, or one "no". */
+type Status = 'granted' | 'denied' | 'undetermined' | 'askable'
 
-/** A prompt is answered with yes, and a refusal stands until the test changes it. */
+/** A prompt is answered with `answer`, and a refusal stands until the test changes it. */
 export const permissions = {
   status: {} as Record<string, Status>,
+  answer: 'granted' as Status,
   reset() {
+    this.answer = 'granted'
     this.status = { microphone: 'undetermined', speech: 'undetermined', camera: 'undetermined' }
   },
   async check(name) {
-    return { status: this.status[name], granted: this.status[name] === 'granted' }
+    const status = this.status[name] === 'askable' ? 'denied' : this.status[name]
+    return { status, granted: status === 'granted', canAskAgain: this.status[name] !== 'denied' }
   },
   request(name) {
-    if (this.status[name] === 'undetermined') this.status[name] = 'granted'
+    if (['undetermined', 'askable'].includes(this.status[name])) this.status[name] = this.answer
     return this.check(name)
   },
 }

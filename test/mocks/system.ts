@@ -2,10 +2,18 @@ import { AppState, Platform } from 'react-native'
 import { storage } from './async-storage'
 import { microphone } from './expo-audio'
 import { camera } from './expo-camera'
-import { disk } from './expo-file-system'
+import { disk, legacy } from './expo-file-system'
+import KeyEvents, { keyboard } from './expo-key-event'
+import * as orientation from './expo-screen-orientation'
 import { shareSheet } from './expo-sharing'
 import { speech } from './expo-speech-recognition'
 import { permissions } from './permissions'
+import BlobUtil from './react-native-blob-util'
+
+jest.doMock('expo-file-system/legacy', () => legacy)
+jest.doMock('expo-key-event/build/ExpoKeyEventModule', () => KeyEvents)
+jest.doMock('expo-screen-orientation', () => orientation)
+jest.doMock('react-native-blob-util', () => BlobUtil)
 
 const listeners = new Set<any>()
 let version
@@ -20,6 +28,8 @@ export function resetPhone() {
   version = Platform.OS === 'ios' ? '18.0' : 34
   for (const part of [storage, microphone, camera, disk, shareSheet, speech, permissions])
     part.reset()
+  keyboard.reset()
+  orientation.display.reset()
 }
 
 export function setAndroidVersion(apiLevel) {
