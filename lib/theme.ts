@@ -34,11 +34,11 @@ export const PALETTES = { light, dark }
 export const STAGE = {
   ground: '#0B0A09',
   current: '#FFFFFF',
-  matched: '#F2B866',
-  matchedShade: 'rgba(242, 184, 102, 0.16)',
-  ahead: '#B5ADA3',
-  behind: '#8A8279',
-  direction: '#7F8F7B',
+  matched: '#B8945F',
+  matchedShade: 'rgba(242, 184, 102, 0.10)',
+  ahead: '#DDD6CC',
+  behind: '#857D74',
+  direction: '#93A88F',
   record: '#D92D20',
   scrim: 'rgba(11, 10, 9, 0.84)',
 }

@@ -1,4 +1,4 @@
-import { useRef, useState, type ReactElement, type ReactNode } from 'react'
+import { useState, type ReactElement, type ReactNode } from 'react'
 import type { TextInputProps } from 'react-native'
 import { Button } from './button'
 import { Field } from './field'
@@ -13,7 +13,8 @@ type Props<Name extends string> = {
   /** Saves, or returns what is wrong. The sheet closes after a save. */
   onSave(values: Record<Name, string>): { field: Name; message: string } | null
   onClose(): void
-  children?: ReactNode
+  /** `saveWith` saves the given values in place of the typed ones. */
+  children?: ReactNode | ((saveWith: (changes: Partial<Record<Name, string>>) => void) => ReactNode)
 }
 
 export function FormSheet<Name extends string>({
@@ -24,27 +25,26 @@ export function FormSheet<Name extends string>({
   children,
 }: Props<Name>): ReactElement {
   const strings = useStrings()
-  // The fields hold their own text, so that a keystroke renders nothing.
-  const values = useRef(
+  const [values, setValues] = useState(
     Object.fromEntries(fields.map(({ name, initial }) => [name, initial])) as Record<Name, string>
   )
   const [error, setError] = useState<ReturnType<typeof onSave>>(null)
   const [isAsking, setAsking] = useState(false)
 
   function change(name: Name, text: string): void {
-    values.current[name] = text
+    setValues((typed) => ({ ...typed, [name]: text }))
     // Any field may be the fix: a start that is after the end is also mended at the end.
     setError(null)
   }
 
-  function save(): void {
-    const found = onSave(values.current)
+  function save(changes?: Partial<Record<Name, string>>): void {
+    const found = onSave({ ...values, ...changes })
     if (found) setError(found)
     else onClose()
   }
 
   function close(): void {
-    if (fields.some(({ name, initial }) => values.current[name] !== initial)) setAsking(true)
+    if (fields.some(({ name, initial }) => values[name] !== initial)) setAsking(true)
     else onClose()
   }
 
@@ -57,14 +57,15 @@ export function FormSheet<Name extends string>({
             autoCapitalize="none"
             autoCorrect={false}
             {...field}
+            // Not `value`: a phone's sheet is drawn a render late, which would undo fast typing.
             defaultValue={initial}
             error={error?.field === name ? error.message : null}
             onChangeText={(text) => change(name, text)}
-            onSubmitEditing={field.multiline ? undefined : save}
+            onSubmitEditing={field.multiline ? undefined : () => save()}
           />
         ))}
-        {children}
-        <Button variant="primary" label={strings.common.save} onPress={save} />
+        {typeof children === 'function' ? children(save) : children}
+        <Button variant="primary" label={strings.common.save} onPress={() => save()} />
       </Sheet>
       {isAsking && (
         <QuestionSheet

@@ -34,7 +34,8 @@ export function PageList<Item>(props: FlatListProps<Item>): ReactElement {
   )
 }
 
-function usePageProps(gap: number): ScrollViewProps {
+/** Makes any scrolling view a page. */
+export function usePageProps(gap: number): ScrollViewProps {
   const { left, right, bottom } = useSafeAreaInsets()
   return {
     keyboardShouldPersistTaps: 'handled',

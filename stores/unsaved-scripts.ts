@@ -1,0 +1,5 @@
+import { createStoredList } from './persist'
+import { unsavedScriptRecords } from '@/db/unsaved-scripts'
+
+/** What was typed in the Editor and neither saved nor discarded. */
+export const unsavedScripts = createStoredList(unsavedScriptRecords, () => 0)
