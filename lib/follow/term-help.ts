@@ -8,6 +8,7 @@ import {
 } from './script-index'
 import type { TermInput } from '@/lib/model'
 import { normalize, type Token } from '@/lib/script/tokens'
+import { Corrections } from '@/lib/terms/corrections'
 import { LEXICON } from '@/lib/terms/lexicon'
 
 const MAX_HINTS = 100
@@ -18,6 +19,8 @@ export class TermHelp {
   readonly corrections: Wordings
   /** For the recogniser: the user's terms, those in this script first, then the lexicon's. */
   readonly hints: string[]
+  readonly wording: Corrections
+  private readonly joinsTerm: Uint8Array
   private readonly inTerm: Uint8Array
   private readonly intended = new Map<string, string>()
   private longestHeard = 0
@@ -36,6 +39,11 @@ export class TermHelp {
       for (const { from, to } of places) this.inTerm.fill(1, from, to)
     }
 
+    this.joinsTerm = new Uint8Array(index.units.length)
+    for (const { from, to } of located.flatMap(({ places }) => places))
+      this.joinsTerm.fill(1, from + 1, to)
+    this.wording = new Corrections(terms, (token) => index.language.unitOf(token).key)
+
     const entries: [string[], Stretch[]][] = []
     for (const { heard, text, places } of located) {
       if (heard === null) continue
@@ -50,6 +58,10 @@ export class TermHelp {
 
     const own = [...located.filter(isInScript), ...located]
     this.hints = [...new Set([...own, ...lexicon].map(({ text }) => text))].slice(0, MAX_HINTS)
+  }
+
+  continuesTerm(position: number): boolean {
+    return this.joinsTerm[position] === 1
   }
 
   overlapsTerm(from: number, to: number): boolean {
