@@ -1,7 +1,6 @@
 // Derives the language tables that ship with the app. Run with `npm run tables`.
 import { readFileSync, writeFileSync } from 'node:fs'
 import { create, type Font } from 'fontkit'
-import { Converter } from 'opencc-js'
 import { polyphonic } from 'pinyin-pro'
 import { getJyutpingCandidates } from 'to-jyutping'
 
@@ -11,7 +10,6 @@ const HAN_BLOCKS = [
   [0x20000, 0x2ffff],
 ]
 const FONT_FILE = '@expo-google-fonts/noto-sans-hk/500Medium/NotoSansHK_500Medium.ttf'
-const LEXICON_TERM_LENGTH = 8
 
 const font = create(readFileSync(require.resolve(FONT_FILE))) as Font
 const forms = buildForms()
@@ -23,7 +21,6 @@ const characters = HAN_BLOCKS.flatMap(([first, last]) => range(first, last))
 save('lib/follow/tables/forms.json', forms)
 save('lib/follow/tables/jyutping.json', buildSounds(jyutpingOf))
 save('lib/follow/tables/pinyin.json', buildSounds(pinyinOf))
-save('lib/terms/lexicon.json', buildLexicon())
 save('lib/script/glyph-widths.json', buildGlyphWidths())
 
 /** Maps each Traditional or variant character to one form that its whole family shares. */
@@ -69,14 +66,6 @@ function pinyinOf(char: string): string[] {
     .flat()
     .filter((reading) => /^[a-zü]+$/.test(reading))
     .map((reading) => reading.replace(/^([zcs])h/, '$1').replace(/([ei])ng$/, '$1n'))
-}
-
-function buildLexicon(): { term: string }[] {
-  const toHongKong = Converter({ from: 't', to: 'hk' })
-  const terms = readDictionary('STPhrases')
-    .map(([, traditional]) => toHongKong(traditional).replace(/孃/g, '娘').replace(/荳/g, '豆'))
-    .filter((term) => [...term].length === LEXICON_TERM_LENGTH && /^\p{Script=Han}+$/u.test(term))
-  return [...new Set(terms)].map((term) => ({ term }))
 }
 
 /** Widths in thousandths of an em, for the alphabets and symbols of the script font. */

@@ -1,26 +1,18 @@
 import type { ReactElement } from 'react'
-import { useShallow } from 'zustand/react/shallow'
-import { ScriptView } from './script-view'
+import { ScriptView, type Placing } from './script-view'
+import type { ReadingStore } from './stage'
 import { useReading, withSession } from '@/stores/reading'
 
 /** The current reading's script, as the Prompter and the Camera both show it. */
-export function LiveScript({ readingShare }: { readingShare: number }): ReactElement | null {
-  const { script, ...reading } = useReading(
-    useShallow(({ session, cursor, sentenceIndex, state, mode, scrollCpm }) => ({
-      script: session?.script,
-      cursor,
-      sentenceIndex,
-      state,
-      scrollCpm: state === 'running' && mode === 'fixed' ? scrollCpm : 0,
-    }))
-  )
+export function LiveScript(placing: Placing): ReactElement | null {
+  const script = useReading(({ session }) => session?.script)
   if (!script) return null
   return (
     <ScriptView
       script={script}
-      readingShare={readingShare}
+      reading={useReading as ReadingStore}
       onTapSentence={tapSentence}
-      {...reading}
+      {...placing}
     />
   )
 }

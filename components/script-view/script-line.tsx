@@ -1,30 +1,26 @@
 import { memo, type ReactElement } from 'react'
-import { Platform, StyleSheet, Text } from 'react-native'
+import { StyleSheet, Text } from 'react-native'
+import { useStore } from 'zustand'
+import { useShallow } from 'zustand/react/shallow'
 import { GUTTER } from './geometry'
-import type { ParsedScript } from '@/lib/script/parse'
-import type { Span } from '@/lib/script/spans'
-import { shadeLine, type Marks } from '@/lib/script/shading'
+import type { Stage } from './stage'
+import { marksIn, marksOf, shadeLine } from '@/lib/script/shading'
 import { SCRIPT_FONT, STAGE } from '@/lib/theme'
 
-type Props = Marks & {
-  script: ParsedScript
-  line: Span
-  index: number
-  fontSize: number
-  lineHeight: number
-}
+/** `index` is the line's number in the script, and `row` its place in its parent. */
+type Props = { stage: Stage; index: number; row: number }
 
 /** The font's own line height. Android clips glyphs in a tighter one. */
 const GLYPH_BOX = 1.45
 
-export const ScriptLine = memo(function ScriptLine({
-  script,
-  line,
-  index,
-  fontSize,
-  lineHeight,
-  ...marks
-}: Props): ReactElement {
+export const ScriptLine = memo(function ScriptLine({ stage, index, row }: Props): ReactElement {
+  const { script, reading, layout, geometry } = stage
+  const { fontSize, lineHeight } = geometry
+  const line = layout.line(index)!
+  const marks = useStore(
+    reading,
+    useShallow(({ view, brightSentence }) => marksIn(line, marksOf(script, view, brightSentence)))
+  )
   const box = Math.round(fontSize * GLYPH_BOX)
   return (
     <Text
@@ -35,10 +31,10 @@ export const ScriptLine = memo(function ScriptLine({
       style={[
         styles.line,
         {
-          fontSize,
+          fontSize: fontSize * line.scale,
           height: box,
           lineHeight: box,
-          top: index * lineHeight + (lineHeight - box) / 2,
+          top: row * lineHeight + (lineHeight - box) / 2,
         },
       ]}>
       {shadeLine(script, line, marks).map(({ text, shade }, at) => (
@@ -58,8 +54,6 @@ const styles = StyleSheet.create({
     fontFamily: SCRIPT_FONT,
     textAlign: 'left',
     userSelect: 'none',
-    // A browser then lays out only the line that changed.
-    ...Platform.select({ web: { contain: 'strict' } as object }),
   },
   behind: { color: STAGE.behind },
   matched: { color: STAGE.matched, backgroundColor: STAGE.matchedShade },

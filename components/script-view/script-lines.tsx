@@ -1,100 +1,63 @@
-import {
-  createContext,
-  use,
-  useCallback,
-  useDeferredValue,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react'
-import type { Geometry } from './geometry'
-import { ScriptLayer } from './script-layer'
+import type { ReactElement } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { Notch } from './notch'
+import { PinnedLine } from './pinned-line'
 import { ScriptLine } from './script-line'
+import { ScriptTouches } from './script-touches'
+import type { Stage } from './stage'
+import { useFrame } from './use-frame'
 import { useGlide } from './use-glide'
-import { useLines } from './use-lines'
-import type { ReadingState } from '@/lib/reading/session'
-import { lineAt } from '@/lib/script/layout'
-import { positionAt, type ParsedScript } from '@/lib/script/parse'
-import { marksIn, marksOf } from '@/lib/script/shading'
 
-export type ScriptLinesProps = {
-  script: ParsedScript
-  geometry: Geometry
-  cursor: number
-  sentenceIndex: number
-  state: ReadingState
-  /** Characters a minute while fixed scroll runs, otherwise zero. */
-  scrollCpm: number
-  onTapSentence?(index: number): void
-}
+type Props = { stage: Stage; onTapSentence?(index: number): void }
 
-/** A step of this many lines mounts only lines that are off the screen, and those can wait. */
-const SMALL_STEP = 2
+/** Mounts the lines near the screen, and moves them as one layer. */
+export function ScriptLines({ stage, onTapSentence }: Props): ReactElement {
+  const { left, width, isMirrored, lineHeight, rows, inset } = stage.geometry
+  const frame = useFrame(stage)
+  const { top, marked, pinned, arriving, isDragged, isRunning, dragTo } = frame
+  const position = useGlide(stage, frame)
+  const moved = useAnimatedStyle(() => ({
+    transform: [{ translateY: inset - position.get() * lineHeight }],
+  }))
 
-// The lines pass through the layer by context, so that speech never renders its gestures again.
-const NearLines = createContext<ReactNode>(null)
-const NEAR_LINES_SLOT = <NearLinesSlot />
-
-/** Mounts the lines near the screen. */
-export function ScriptLines({
-  script,
-  geometry,
-  cursor,
-  sentenceIndex,
-  state,
-  scrollCpm,
-  onTapSentence,
-}: ScriptLinesProps): ReactElement {
-  const { fontSize, lineHeight, emsPerLine, readingTop, linesInView } = geometry
-  const nextWord = script.tokens[positionAt(script, cursor)]?.start ?? cursor
-  const focus = scrollCpm > 0 ? cursor : Math.max(cursor, nextWord)
-  const resetKey = `${state} ${state === 'running' ? '' : cursor}`
-  const [dragged, setDragged] = useState({ offset: 0, resetKey: '' })
-  const inView = dragged.resetKey === resetKey ? dragged.offset : focus
-
-  // The first frame needs no lines beyond the screen.
-  const linesAhead = useDeferredValue(2, 1) * linesInView
-  const lines = useLines(script.shown, emsPerLine, Math.max(focus, inView), linesAhead)
-  const position = useGlide({ lines, linesInView, focus, scrollCpm, resetKey })
-  const onDrag = useCallback(
-    (line: number) => setDragged({ offset: lines[line]?.start ?? 0, resetKey }),
-    [lines, resetKey]
-  )
-
-  const wanted = lineAt(lines, inView)
-  const deferred = useDeferredValue(wanted)
-  const centre = Math.abs(wanted - deferred) <= SMALL_STEP ? deferred : wanted
-  const first = Math.max(0, centre - Math.ceil(readingTop / lineHeight) - linesInView)
-  const marks = marksOf(script, cursor, sentenceIndex)
-  const nearLines = lines
-    .slice(first, centre + linesAhead)
-    .map((line, at) => (
-      <ScriptLine
-        key={first + at}
-        index={first + at}
-        script={script}
-        line={line}
-        fontSize={fontSize}
-        lineHeight={lineHeight}
-        {...marksIn(line, marks)}
-      />
-    ))
+  const lines: ReactElement[] = []
+  const end = stage.layout.countUpTo(top + 2 * rows + 1)
+  for (let index = Math.max(0, top - rows); index < end; index++) {
+    lines.push(<ScriptLine key={index} stage={stage} index={index} row={index} />)
+  }
+  // The mirror lies outside the touched view, since platforms disagree on a flipped view's coordinates.
   return (
-    <NearLines value={nearLines}>
-      <ScriptLayer
-        script={script}
-        lines={lines}
-        geometry={geometry}
-        position={position}
-        isRunning={state === 'running'}
-        onDrag={onDrag}
-        onTapSentence={onTapSentence}>
-        {NEAR_LINES_SLOT}
-      </ScriptLayer>
-    </NearLines>
+    <>
+      <View style={[styles.column, { left, width }, isMirrored && styles.mirrored]}>
+        <Animated.View style={[StyleSheet.absoluteFill, moved]}>{lines}</Animated.View>
+        {!isDragged && (
+          <>
+            {[pinned, arriving].map(
+              (index) =>
+                index !== null && (
+                  <PinnedLine key={index} stage={stage} index={index} position={position} />
+                )
+            )}
+            <Notch y={inset + (marked - top + 0.5) * lineHeight} />
+          </>
+        )}
+      </View>
+      {!isRunning && onTapSentence && (
+        <ScriptTouches
+          stage={stage}
+          top={top}
+          pinned={isDragged ? null : pinned}
+          position={position}
+          onDrag={dragTo}
+          onTapSentence={onTapSentence}
+        />
+      )}
+    </>
   )
 }
 
-function NearLinesSlot(): ReactNode {
-  return use(NearLines)
-}
+const styles = StyleSheet.create({
+  column: { position: 'absolute', top: 0, bottom: 0, pointerEvents: 'none' },
+  mirrored: { transform: [{ scaleX: -1 }] },
+})

@@ -1,18 +1,35 @@
-import { memo, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react'
+import { useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { geometryOf, type Geometry } from './geometry'
-import { ScriptLines, type ScriptLinesProps } from './script-lines'
-import { strings } from '@/lib/strings'
-import { PALETTES } from '@/lib/theme'
+import { useShallow } from 'zustand/react/shallow'
+import { geometryOf, type Side } from './geometry'
+import { ScriptLines } from './script-lines'
+import type { ReadingStore } from './stage'
+import { useStrings } from '@/hooks/use-strings'
+import { LineLayout } from '@/lib/script/layout'
+import type { ParsedScript } from '@/lib/script/parse'
 import { useSettings } from '@/stores/settings'
 
-type ScriptViewProps = Omit<ScriptLinesProps, 'geometry'> & {
-  /** How far down the view the reading line lies, from 0 to 1. */
-  readingShare: number
+export type Placing = {
+  /** How far down the view the reading line lies at least, from 0 to a half. */
+  readingShare?: number
+  side?: Side
 }
 
-/** The script, with the line being read held on a fixed reading line. It fills its parent. */
-export function ScriptView({ readingShare, ...props }: ScriptViewProps): ReactElement {
+type Props = Placing & {
+  script: ParsedScript
+  reading: ReadingStore
+  onTapSentence?(index: number): void
+}
+
+/** The script, with the words to say next on screen. It fills its parent. */
+export function ScriptView({
+  script,
+  reading,
+  readingShare = 0,
+  side = 'centre',
+  onTapSentence,
+}: Props): ReactElement {
+  const strings = useStrings()
   const view = useRef<View>(null)
   const [width, setWidth] = useState(0)
   const [height, setHeight] = useState(0)
@@ -23,13 +40,23 @@ export function ScriptView({ readingShare, ...props }: ScriptViewProps): ReactEl
   }
   // `onLayout` comes a frame or two later, and the stage would show empty until then.
   useLayoutEffect(() => resize(view.current!.getBoundingClientRect()), [])
-  const fontSize = useSettings((settings) => settings.fontSize)
-  const lineSpacing = useSettings((settings) => settings.lineSpacing)
-  const mirror = useSettings((settings) => settings.mirror)
+  const settings = useSettings(
+    useShallow(({ fontSize, lineSpacing, mirror, textWidth }) => ({
+      fontSize,
+      lineSpacing,
+      mirror,
+      textWidth,
+    }))
+  )
   const geometry = useMemo(
-    () =>
-      height > 0 && geometryOf({ width, height }, { fontSize, lineSpacing, mirror }, readingShare),
-    [width, height, fontSize, lineSpacing, mirror, readingShare]
+    () => geometryOf({ width, height }, settings, readingShare, side),
+    [width, height, settings, readingShare, side]
+  )
+  const { emsPerLine } = geometry
+  const layout = useMemo(() => new LineLayout(script.shown, emsPerLine), [script, emsPerLine])
+  const stage = useMemo(
+    () => ({ script, reading, layout, geometry }),
+    [script, reading, layout, geometry]
   )
 
   return (
@@ -39,39 +66,12 @@ export function ScriptView({ readingShare, ...props }: ScriptViewProps): ReactEl
       role="region"
       aria-label={strings.prompter.script}
       style={styles.view}
-      onLayout={({ nativeEvent: { layout } }) => resize(layout)}>
-      {geometry && (
-        <>
-          <ScriptLines geometry={geometry} {...props} />
-          <Notch geometry={geometry} />
-        </>
-      )}
+      onLayout={({ nativeEvent: { layout: size } }) => resize(size)}>
+      {height > 0 && <ScriptLines stage={stage} onTapSentence={onTapSentence} />}
     </View>
   )
 }
 
-const Notch = memo(function Notch({ geometry }: { geometry: Geometry }): ReactElement {
-  const top = geometry.readingTop + geometry.lineHeight / 2 - NOTCH
-  return (
-    <View
-      testID="reading-line"
-      style={[styles.notch, { top }, geometry.isMirrored ? styles.right : styles.left]}
-    />
-  )
-})
-
-const NOTCH = 8
-
 const styles = StyleSheet.create({
   view: { flex: 1, overflow: 'hidden' },
-  left: { left: 2 },
-  right: { right: 2, transform: [{ scaleX: -1 }] },
-  notch: {
-    position: 'absolute',
-    borderTopWidth: NOTCH,
-    borderBottomWidth: NOTCH,
-    borderLeftWidth: 1.4 * NOTCH,
-    borderColor: 'transparent',
-    borderLeftColor: PALETTES.dark.live,
-  },
 })

@@ -5,7 +5,7 @@ import Share from 'lucide-react-native/icons/share'
 import { useMemo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { CameraSettings, ReadingSettings } from './reading-settings'
-import { ScriptView } from '@/components/script-view/script-view'
+import { ScriptSample } from '@/components/script-view/script-sample'
 import { Button } from '@/components/ui/button'
 import { Card } from '@/components/ui/card'
 import { Chip } from '@/components/ui/chip'
@@ -81,14 +81,7 @@ function Preview(): ReactElement {
   const script = useMemo(() => parseScript(text.preview[locale]), [locale])
   return (
     <View style={styles.preview}>
-      <ScriptView
-        script={script}
-        cursor={script.tokens[1].end}
-        sentenceIndex={0}
-        state="idle"
-        scrollCpm={0}
-        readingShare={0}
-      />
+      <ScriptSample script={script} />
     </View>
   )
 }

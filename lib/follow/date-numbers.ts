@@ -24,13 +24,13 @@ const TIME = /\b([01]?\d|2[0-4]):([0-5]\d)\b/g
 
 export const ENGLISH_DATES: Rule[] = [
   ...dateRules(sayDayInEnglish),
-  [SHORT_NAME, ([name]) => [...MONTHS, ...WEEKDAYS].filter((full) => full.startsWith(name))],
+  [SHORT_NAME, sayNameInFull],
   [TIME, sayTimeInEnglish],
 ]
 
 export const CHINESE_DATES: Rule[] = [
   ...dateRules(sayDayInChinese),
-  [/(?<=月 ?[\d一二三四五六七八九十廿卅]{1,3} ?)[日號号]/g, () => ['日', '號']],
+  [/(?<=月 ?[\d一二三四五六七八九十廿卅]{1,3} ?)[日號号]/g, (): string[] => ['日', '號']],
   [TIME, sayTimeInChinese],
   [/(\d{1,2}|[一二兩三四五六七八九十]{1,2})[點点](半|鐘?)/g, chineseTimeAsDigits],
 ]
@@ -66,6 +66,10 @@ function sayDayInEnglish({ year, month, day }: Day): string[] {
 function sayDayInChinese({ year, month, day }: Day): string[] {
   const days = joined(inChinese(month), ['月'], inChinese(day), ['日', '號'])
   return year ? joined([`${year}年`], days) : days
+}
+
+function sayNameInFull([short]: string[]): string[] {
+  return [...MONTHS, ...WEEKDAYS].filter((full) => full.startsWith(short))
 }
 
 function sayTimeInEnglish([, hour, minute]: string[]): string[] {

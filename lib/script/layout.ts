@@ -3,40 +3,47 @@ import glyphWidths from './glyph-widths.json'
 import type { Span } from './spans'
 import { countBelow } from '@/lib/collections'
 
+/** `scale` is below 1 for a word that shrinks to fit. */
+export type Line = Span & { scale: number; isHyphenated: boolean }
+
 const WIDTHS: Record<number, number | undefined> = glyphWidths
 const EMOJI_EMS = 1.3
+const HYPHEN_EMS = 0.4
+const LEAST_SCALE = 0.4
 const INVISIBLE = /[\p{M}\p{Cf}\p{Cc}\p{Zl}\p{Zp}\p{Emoji_Modifier}]/u
+const BLANK = /^[\s\p{Cf}]*$/u
+const BETWEEN_LETTERS = /^[\p{Ll}\p{Lu}\u00ad][\p{Ll}\p{Lu}]$/u
 const measured = new Map<number, number>()
 
 /** A script's lines, broken no further than they are asked for, and never twice. */
 export class LineLayout {
-  private readonly rest: Iterator<Span>
-  private readonly broken: Span[] = []
-  private given: Span[] = []
-  private isAllBroken = false
+  private readonly rest: Iterator<Line>
+  private readonly lines: Line[] = []
 
-  constructor(body: string, emsPerLine: number) {
-    this.rest = breakLines(body, emsPerLine)
+  constructor(text: string, emsPerLine: number) {
+    this.rest = breakLines(text, emsPerLine)
   }
 
-  get isAllGiven(): boolean {
-    return this.given === this.broken
+  line(index: number): Line | undefined {
+    this.countUpTo(index + 1)
+    return this.lines[index]
   }
 
-  /** At least as far as `extra` lines past the offset's own. It is the same array while that serves. */
-  linesPast(offset: number, extra: number): Span[] {
-    const reaches = (lines: Span[]): boolean => (lines.at(-1 - extra)?.end ?? 0) > offset
-    while (!reaches(this.broken) && this.breakNext());
-    if (this.isAllBroken) this.given = this.broken
-    else if (!reaches(this.given)) this.given = [...this.broken]
-    return this.given
+  /** How many lines there are, or `limit` if that is fewer. */
+  countUpTo(limit: number): number {
+    while (this.lines.length < limit && this.breakNext());
+    return Math.min(limit, this.lines.length)
   }
 
-  /** Returns false when no line was left. */
-  breakNext(): boolean {
+  indexAt(offset: number): number {
+    const { lines } = this
+    while ((lines.at(-1)?.end ?? 0) <= offset && this.breakNext());
+    return Math.max(0, countBelow(lines.length, (index) => lines[index].start, offset + 1) - 1)
+  }
+
+  private breakNext(): boolean {
     const next = this.rest.next()
-    if (next.done) this.isAllBroken = true
-    else this.broken.push(next.value)
+    if (!next.done) this.lines.push(next.value)
     return !next.done
   }
 }
@@ -45,68 +52,83 @@ export class LineLayout {
  * Breaks the script into lines from the bundled font's own widths, so that the line of any
  * character is known without measuring a view. A run of blank lines becomes one.
  */
-export function* breakLines(body: string, emsPerLine: number): Generator<Span> {
-  let held: Span | undefined
-  for (const end of lineEnds(body, emsPerLine)) {
-    const start = held?.end ?? 0
-    if (held && isBlank(body, start, end) && isBlank(body, held.start, start)) held.end = end
-    else {
-      if (held) yield held
-      held = { start, end }
-    }
+export function* breakLines(text: string, emsPerLine: number): Generator<Line> {
+  let blank: Line | null = null
+  for (const line of fillLines(text, emsPerLine)) {
+    if (!BLANK.test(text.slice(line.start, line.end))) {
+      if (blank) yield blank
+      blank = null
+      yield line
+    } else if (blank) blank.end = line.end
+    else blank = line
   }
-  if (held) yield held
-}
-
-function* lineEnds(body: string, emsPerLine: number): Generator<number> {
-  let start = 0
-  let used = 0
-  const endLine = (end: number): number => {
-    used = 0
-    return (start = end)
-  }
-
-  const breaker = new LineBreaker(body)
-  for (
-    let from = 0, next = breaker.nextBreak();
-    next;
-    from = next.position, next = breaker.nextBreak()
-  ) {
-    for (let at = from; at < next.position;) {
-      const code = body.codePointAt(at)!
-      const width = widthOf(code)
-      if (used + width > emsPerLine && width > 0 && code !== 0x20 && at > start) {
-        // Carry the whole word down, unless it is wider than a line.
-        if (from > start) at = from
-        yield endLine(at)
-        continue
-      }
-      used += width
-      at += code > 0xffff ? 2 : 1
-    }
-    if (next.required) yield endLine(next.position)
-  }
-  if (start < body.length) yield body.length
-}
-
-export function lineAt(lines: Span[], offset: number): number {
-  return Math.max(0, countBelow(lines.length, (index) => lines[index].start, offset + 1) - 1)
+  if (blank) yield blank
 }
 
 /** The offset of the character that lies this many ems into a line. */
-export function offsetInLine(body: string, { start, end }: Span, ems: number): number {
-  let at = start
+export function offsetInLine(text: string, { start, end, scale }: Line, ems: number): number {
+  const last = start + text.slice(start, end).trimEnd().length - 1
+  return Math.max(start, Math.min(last, offsetPast(text, { start, end }, ems / scale)))
+}
+
+function* fillLines(text: string, emsPerLine: number): Generator<Line> {
+  let start = 0
   let used = 0
-  for (const char of body.slice(start, end).trimEnd()) {
-    used += widthOf(char.codePointAt(0)!)
-    if (used > ems || at + char.length >= end) break
-    at += char.length
+  function endLine(end: number, ems = 0): Line {
+    const isHyphenated = BETWEEN_LETTERS.test(text.slice(end - 1, end + 1))
+    const scale = Math.min(1, emsPerLine / ((ems || used) + (isHyphenated ? HYPHEN_EMS : 0)))
+    const line = { start, end, scale, isHyphenated }
+    ;[start, used] = [end, 0]
+    return line
+  }
+
+  const breaker = new LineBreaker(text)
+  let spaces = 0
+  for (let from = 0, next = breaker.nextBreak(); next; next = breaker.nextBreak()) {
+    const end = next.position
+    const word = { start: from, end: from + text.slice(from, end).trimEnd().length }
+    const width = widthOfSpan(text, word)
+    if (width > 0 && from > start && used + spaces + width > emsPerLine) yield endLine(from)
+    if (width <= emsPerLine) {
+      if (width > 0) used += (from > start ? spaces : 0) + width
+      spaces =
+        widthOfSpan(text, { start: word.end, end }) + (width > 0 || from === start ? 0 : spaces)
+      if (next.required) yield endLine(end)
+    } else {
+      // A word wider than a line shrinks. One that would get too small is cut in even parts.
+      const parts = Math.ceil((width * LEAST_SCALE) / emsPerLine)
+      for (let left = parts, rest = width; left > 1 && start < word.end; left--) {
+        const cut = offsetPast(text, { start, end: word.end }, rest / left)
+        const ems = widthOfSpan(text, { start, end: cut })
+        rest -= ems
+        if (cut > start) yield endLine(cut, ems)
+      }
+      if (start < end) yield endLine(end, widthOfSpan(text, { start, end: word.end }))
+    }
+    from = end
+  }
+  if (start < text.length) yield endLine(text.length)
+}
+
+/** The start of the first character that ends beyond this many ems. */
+function offsetPast(text: string, { start, end }: Span, ems: number): number {
+  let at = start
+  for (let used = 0; at < end;) {
+    const code = text.codePointAt(at)!
+    if ((used += widthOf(code)) > ems) break
+    at += code > 0xffff ? 2 : 1
   }
   return at
 }
 
-function isBlank(body: string, start: number, end: number): boolean {
-  return body.slice(start, end).trim() === ''
+function widthOfSpan(text: string, { start, end }: Span): number {
+  let width = 0
+  for (let at = start; at < end; at++) {
+    const code = text.codePointAt(at)!
+    if (code > 0xffff) at++
+    width += widthOf(code)
+  }
+  return width
 }
 
 function widthOf(code: number): number {

@@ -1,57 +1,54 @@
-import { withoutMarks } from './markdown'
-import type { ParsedScript } from './parse'
-import type { Span } from './spans'
-import { clamp, countBelow } from '@/lib/collections'
+import type { Line } from './layout'
+import { HIDDEN } from './markdown'
+import { offsetAt, shownText, type ParsedScript } from './parse'
+import { spansWithin, type Span } from './spans'
+import { clamp } from '@/lib/collections'
 
 type Shade = 'behind' | 'matched' | 'current' | 'ahead' | 'direction'
+type Run = { text: string; shade: Shade }
 
 /** Offsets at which the shade changes: behind, then matched, then current, then ahead. */
-export type Marks = { matchedFrom: number; cursor: number; currentTo: number }
+export type Marks = { matchedFrom: number; matchedTo: number; currentTo: number }
 
-export function marksOf(script: ParsedScript, cursor: number, sentenceIndex: number): Marks {
-  const { start = 0, end = 0 } = script.sentences[sentenceIndex] ?? {}
-  const spokenTo = script.tokens[(script.sentences[sentenceIndex - 1]?.to ?? 0) - 1]?.end ?? 0
+export function marksOf(script: ParsedScript, view: number, brightSentence: number): Marks {
+  const { start = 0, end = 0, from = 0 } = script.sentences[brightSentence] ?? {}
   // In sentence mode the highlight moves on early, and the unread rest of the last one stays lit.
-  if (cursor < spokenTo) return { matchedFrom: cursor, cursor, currentTo: end }
-  return { matchedFrom: start, cursor: Math.max(start, cursor), currentTo: end }
+  if (view < offsetAt(script, from)) return { matchedFrom: view, matchedTo: view, currentTo: end }
+  return { matchedFrom: start, matchedTo: clamp(view, start, end), currentTo: end }
 }
 
 /** The same marks within one line, so that lines which they do not touch compare equal. */
 export function marksIn({ start, end }: Span, marks: Marks): Marks {
   return {
     matchedFrom: clamp(marks.matchedFrom, start, end),
-    cursor: clamp(marks.cursor, start, end),
+    matchedTo: clamp(marks.matchedTo, start, end),
     currentTo: clamp(marks.currentTo, start, end),
   }
 }
 
-export function shadeLine(
-  { shown: body, optional: directions }: ParsedScript,
-  line: Span,
-  marks: Marks
-): { text: string; shade: Shade }[] {
-  const notes = directions.slice(
-    countBelow(directions.length, (at) => directions[at].end, line.start + 1),
-    countBelow(directions.length, (at) => directions[at].start, line.end)
-  )
-  const end = line.start + body.slice(line.start, line.end).trimEnd().length
+export function shadeLine(script: ParsedScript, line: Line, marks: Marks): Run[] {
+  const optional = spansWithin(script.optional, line)
+  const text = script.shown.slice(line.start, line.end)
+  const end = line.start + text.replaceAll(HIDDEN, ' ').trimEnd().length
   const edges = [
     line.start,
     end,
     ...Object.values(marks),
-    ...notes.flatMap((note) => [note.start, note.end]),
+    ...optional.flatMap((span) => [span.start, span.end]),
   ]
   const cuts = [...new Set(edges.map((edge) => clamp(edge, line.start, end)))].sort((a, b) => a - b)
-  return cuts.slice(0, -1).map((from, at) => ({
-    text: withoutMarks(body.slice(from, cuts[at + 1])).replace(/\t/g, ' '),
-    shade: notes.some((note) => note.start <= from && from < note.end)
-      ? 'direction'
-      : shadeAt(from, marks),
-  }))
+  return cuts.slice(0, -1).map((start, at) => {
+    const words = shownText(script, { start, end: cuts[at + 1] }).replace(/\t/g, ' ')
+    const isOptional = optional.some((span) => span.start <= start && start < span.end)
+    return {
+      text: line.isHyphenated && cuts[at + 1] === end ? `${words}-` : words,
+      shade: isOptional ? 'direction' : shadeAt(start, marks),
+    }
+  })
 }
 
-function shadeAt(offset: number, { matchedFrom, cursor, currentTo }: Marks): Shade {
+function shadeAt(offset: number, { matchedFrom, matchedTo, currentTo }: Marks): Shade {
   if (offset < matchedFrom) return 'behind'
-  if (offset < cursor) return 'matched'
+  if (offset < matchedTo) return 'matched'
   return offset < currentTo ? 'current' : 'ahead'
 }

@@ -1,0 +1,26 @@
+import type { StoreApi } from 'zustand'
+import type { Geometry } from './geometry'
+import type { FollowMode } from '@/lib/model'
+import type { ReadingState } from '@/lib/reading/session'
+import type { LineLayout } from '@/lib/script/layout'
+import type { ParsedScript } from '@/lib/script/parse'
+
+export type ShownReading = {
+  state: ReadingState
+  view: number
+  brightSentence: number
+  isStalled: boolean
+  mode: FollowMode
+  scrollCpm: number
+}
+
+/** Each part reads what it needs from here, so a word that is heard renders only its own line. */
+export type ReadingStore = Omit<StoreApi<ShownReading>, 'setState'>
+
+/** What the parts of a script view share. Speech changes none of it. */
+export type Stage = {
+  script: ParsedScript
+  reading: ReadingStore
+  layout: LineLayout
+  geometry: Geometry
+}
