@@ -90,6 +90,14 @@ test.each([
   expect(heard.split('|').filter((text) => !known.includes(keyOf(text)))).toEqual([])
 })
 
+test('a model’s number inside Chinese may be said in English', () => {
+  expect(rewordNumbers(parseScript('用iPhone 15影'), 'zh-HK')).toContainEqual({
+    from: 2,
+    to: 4,
+    texts: ['fifteen'],
+  })
+})
+
 test('whatever the digits, each wording is short', () => {
   const piece = fc.constantFrom(
     ...'$.,:/-%M 0139點三千萬',

@@ -1,4 +1,4 @@
-import { toOrdinal } from 'number-to-words'
+import { toOrdinal, toWords } from 'number-to-words'
 import { AMOUNT, amountOf, sayAmountInChinese, sayAmountInEnglish } from './amount-numbers'
 import { CHINESE_NUMBER, parseChinese } from './chinese-numbers'
 import { CHINESE_DATES, ENGLISH_DATES, type Rule } from './date-numbers'
@@ -17,6 +17,8 @@ const CHINESE: Rule[] = [
   [AMOUNT, (match) => say(match, sayAmountInChinese)],
   [CHINESE_NUMBER, chineseAsDigits],
   [new RegExp(`${CHINESE_NUMBER.source}[蚊元塊块]`, 'g'), chineseAsDigits],
+  // A model's number is often said in English, as in "iPhone fifteen".
+  [/(?<=[A-Za-z] ?)\d{1,2}(?![\d.,])/g, ([digits]) => [toWords(digits)]],
   ...CHINESE_DATES,
 ]
 

@@ -84,7 +84,7 @@ function readLine(line: string, offset: number, { hidden, spaces, optional }: Fi
 
 /** Matching marks takes the square of their number, and no prose has so many in a line. */
 function isOverloaded(line: string): boolean {
-  return DEEPLY_NESTED.test(line) || line.split(/[*_`~[<>+-]/, MAX_MARKS).length === MAX_MARKS
+  return DEEPLY_NESTED.test(line) || line.split(/[*_`~[\]<>+-]/, MAX_MARKS).length === MAX_MARKS
 }
 
 /**
