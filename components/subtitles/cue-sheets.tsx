@@ -1,39 +1,60 @@
 import type { ReactElement } from 'react'
+import { Banner } from '@/components/ui/banner'
 import { FormSheet } from '@/components/ui/form-sheet'
 import { Text } from '@/components/ui/text'
+import { useStrings } from '@/hooks/use-strings'
 import type { SubtitleDraft } from '@/lib/model'
-import { strings } from '@/lib/strings'
-import { clip, shift } from '@/lib/subtitles/cues'
-import { formatTimecode, parseShift, readCueForm, replaceCues } from '@/lib/subtitles/editing'
+import {
+  formatTimecode,
+  parseShift,
+  readCueForm,
+  replaceCues,
+  shiftAll,
+} from '@/lib/subtitles/editing'
 import { editCues } from '@/stores/drafts'
 
 type Props = { draft: SubtitleDraft; onClose(): void }
 
-const text = strings.subtitles
 const keyboardType = 'numbers-and-punctuation'
 
 export function EditCueSheet({ draft, index, onClose }: Props & { index: number }): ReactElement {
+  const text = useStrings().subtitles
   const cue = draft.cues[index]
+  const heard = cue.heard !== cue.text && cue.heard
   return (
     <FormSheet
       title={text.cue(index + 1)}
       fields={[
         { name: 'start', label: text.start, initial: formatTimecode(cue.startMs), keyboardType },
         { name: 'end', label: text.end, initial: formatTimecode(cue.endMs), keyboardType },
-        { name: 'text', label: text.text, initial: cue.text, multiline: true },
+        { name: 'text', label: text.text, initial: cue.text, multiline: true, numberOfLines: 3 },
       ]}
       onClose={onClose}
       onSave={(form) => {
         const edited = readCueForm(draft.cues, index, form)
         if ('reason' in edited) return { field: edited.field, message: text.errors[edited.reason] }
-        editCues(draft.id, (cues) => replaceCues(cues, index, 1, [edited]))
+        if (edited !== cue)
+          editCues(
+            draft.id,
+            replaceCues(draft.cues, index, 1, [edited]),
+            text.done.edited(index + 1)
+          )
         return null
-      }}
-    />
+      }}>
+      {(saveWith) =>
+        heard && (
+          <Banner
+            message={text.heard(heard)}
+            action={{ label: text.useHeard, onPress: () => saveWith({ text: heard }) }}
+          />
+        )
+      }
+    </FormSheet>
   )
 }
 
 export function ShiftSheet({ draft, onClose }: Props): ReactElement {
+  const text = useStrings().subtitles
   return (
     <FormSheet
       title={text.shift}
@@ -44,9 +65,10 @@ export function ShiftSheet({ draft, onClose }: Props): ReactElement {
       onSave={({ seconds }) => {
         const byMs = parseShift(seconds)
         if (byMs === null) return { field: 'seconds', message: text.errors.badShift }
-        if (draft.cues[0].endMs + byMs <= 0)
-          return { field: 'seconds', message: text.errors.beforeZero }
-        editCues(draft.id, (cues) => clip(shift(cues, byMs), Infinity))
+        const shifted = shiftAll(draft.cues, byMs)
+        if (!shifted) return { field: 'seconds', message: text.errors.beforeZero }
+        if (byMs !== 0)
+          editCues(draft.id, shifted.cues, text.done.shifted(byMs / 1000, shifted.lostMs / 1000))
         return null
       }}>
       <Text variant="note">{text.shiftHint}</Text>

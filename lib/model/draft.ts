@@ -1,6 +1,9 @@
 import { z } from 'zod'
 import { duration, timestamp } from './fields'
 
+/** Far more than a screen can show. It keeps a stray paste from filling a stored record. */
+export const MAX_TYPED_CUE_LENGTH = 1000
+
 export const cueSchema = z.object({
   startMs: duration,
   endMs: duration,

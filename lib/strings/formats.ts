@@ -8,6 +8,7 @@ const TO_MINUTE = {
   year: 'numeric',
   hour: '2-digit',
   minute: '2-digit',
+  hourCycle: 'h23',
 } as const
 
 export const formats = translated(formatsFor('en-GB'), formatsFor('zh-HK'), formatsFor('zh-TW'))

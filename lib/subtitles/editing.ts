@@ -1,5 +1,7 @@
 import { helper } from 'subsrt-ts/dist/format/srt'
-import type { Cue } from '@/lib/model'
+import { shift } from './cues'
+import { MAX_TYPED_CUE_LENGTH, type Cue } from '@/lib/model'
+import { countCharacters } from '@/lib/script/limits'
 
 type CueForm = { start: string; end: string; text: string }
 
@@ -8,7 +10,7 @@ type CueError =
       field: 'start' | 'end'
       reason: 'badTime' | 'notBeforeEnd' | 'overlapsPrevious' | 'overlapsNext'
     }
-  | { field: 'text'; reason: 'emptyText' }
+  | { field: 'text'; reason: 'emptyText' | 'tooLong' }
 
 const TIMECODE = /^(\d{1,2}):([0-5]\d):([0-5]\d)(?:[,.。、](\d{1,3}))?$/
 const SECONDS = /^[+-]?(\d{1,5}(\.\d{0,3})?|\.\d{1,3})$/
@@ -32,6 +34,7 @@ export function parseShift(text: string): number | null {
   return SECONDS.test(plain) ? Math.round(Number(plain) * 1000) : null
 }
 
+/** Gives the same cue back when the form changes nothing. */
 export function readCueForm(cues: Cue[], index: number, form: CueForm): Cue | CueError {
   const [startMs, endMs] = [parseTimecode(form.start), parseTimecode(form.end)]
   if (startMs === null) return { field: 'start', reason: 'badTime' }
@@ -41,9 +44,32 @@ export function readCueForm(cues: Cue[], index: number, form: CueForm): Cue | Cu
   if (endMs > (cues[index + 1]?.startMs ?? Infinity))
     return { field: 'end', reason: 'overlapsNext' }
   const text = form.text.trim()
-  return text ? { startMs, endMs, text } : { field: 'text', reason: 'emptyText' }
+  if (!text) return { field: 'text', reason: 'emptyText' }
+  const cue = cues[index]
+  if (text === cue.text)
+    return startMs === cue.startMs && endMs === cue.endMs ? cue : { ...cue, startMs, endMs }
+  if (countCharacters(text) > MAX_TYPED_CUE_LENGTH) return { field: 'text', reason: 'tooLong' }
+  return { ...cue, startMs, endMs, text, edited: true }
+}
+
+/** Moves every cue. The first loses what would lie before zero; null when that is all of it. */
+export function shiftAll(cues: Cue[], byMs: number): { cues: Cue[]; lostMs: number } | null {
+  const [first, ...rest] = shift(cues, byMs)
+  if (first.endMs <= 0) return null
+  const lostMs = Math.max(0, -first.startMs)
+  return { cues: [{ ...first, startMs: first.startMs + lostMs }, ...rest], lostMs }
 }
 
 export function replaceCues(cues: Cue[], index: number, count: number, by: Cue[]): Cue[] {
   return [...cues.slice(0, index), ...by, ...cues.slice(index + count)]
+}
+
+/** When each run of marked cues starts and ends, for finding the fluffs in a video editor. */
+export function markedStretches(cues: Cue[]): Required<Pick<Cue, 'startMs' | 'endMs' | 'mark'>>[] {
+  const stretches: ReturnType<typeof markedStretches> = []
+  cues.forEach(({ startMs, endMs, mark }, at) => {
+    if (mark && mark === cues[at - 1]?.mark) stretches.at(-1)!.endMs = endMs
+    else if (mark) stretches.push({ startMs, endMs, mark })
+  })
+  return stretches
 }
