@@ -74,6 +74,16 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['components/ui/**'],
+    ignores: TESTS,
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        { patterns: [{ group: ['@/stores', '@/studio'], message: 'A primitive knows no store.' }] },
+      ],
+    },
+  },
+  {
     files: ['lib/**'],
     ignores: TESTS,
     rules: {

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { AppShell } from '@/components/shell/app-shell'
 import { BackButton } from '@/components/shell/back-button'
 import { DoubleTapGuard } from '@/components/ui/double-tap-guard'
+import { OtherWindow } from '@/components/shell/other-window'
 import { useStartup } from '@/hooks/use-startup'
 import { strings } from '@/lib/strings'
 
@@ -11,7 +12,8 @@ export { CrashScreen as ErrorBoundary } from '@/components/shell/crash-screen'
 export const unstable_settings = { anchor: '(tabs)' }
 
 export default function RootLayout(): ReactElement | null {
-  if (!useStartup()) return null
+  const startup = useStartup()
+  if (startup !== 'ready') return startup === 'elsewhere' ? <OtherWindow /> : null
   return (
     <DoubleTapGuard>
       <AppShell>

@@ -20,6 +20,7 @@ const STEPS: Step[] = [
   {
     settings: (settings) => ({
       textWidth: 1,
+      chineseLocale: settings.locale === 'zh-TW' ? 'zh-TW' : 'zh-HK',
       language: null,
       spokenCommands: true,
       hasSeenCommandsTip: false,
@@ -38,6 +39,7 @@ const STEPS: Step[] = [
     }),
     'reference-audio': ({ fileName, durationMs, ...audio }) => ({
       ...audio,
+      isFinished: true,
       parts: [{ id: fileName, fileName, durationMs }],
     }),
   },

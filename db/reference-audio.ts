@@ -1,4 +1,6 @@
 import { single } from './records'
-import { referenceAudioSchema } from '@/lib/model'
+import { referenceAudioSchema, unfinishedAudioSchema } from '@/lib/model'
 
 export const referenceAudioRecord = single('reference-audio', referenceAudioSchema)
+
+export const unfinishedAudioRecord = single('unfinished-audio', unfinishedAudioSchema)

@@ -1,11 +1,9 @@
 import { usePathname } from 'expo-router'
 import { useEffect } from 'react'
-import { create } from 'zustand'
-import { currentLandscape, lockOrientation, type Facing } from '@/device/screen/screen'
+import { currentLandscape, lockOrientation } from '@/device/screen/screen'
+import { log } from '@/stores/log'
+import { useLockedOrientation } from '@/stores/orientation'
 import { useSettings } from '@/stores/settings'
-
-/** The one exact orientation that the camera screen is locked to, once the lock is in place. */
-export const useCameraFacing = create<{ facing: Facing | null }>(() => ({ facing: null }))
 
 /** The only place that locks the screen. Android fixes a video's rotation when the camera mounts. */
 export function useOrientation(): void {
@@ -14,16 +12,16 @@ export function useOrientation(): void {
 
   useEffect(() => {
     if (path !== '/camera')
-      return void lockOrientation(path === '/prompter' && isLandscape ? 'landscape' : 'free')
+      return void lockOrientation(path === '/prompter' && isLandscape ? 'landscape' : 'free', log)
     let isCurrent = true
     void (async () => {
-      const facing = isLandscape ? await currentLandscape() : 'portrait'
-      if (isCurrent) await lockOrientation(facing)
-      if (isCurrent) useCameraFacing.setState({ facing })
+      const orientation = isLandscape ? await currentLandscape(log) : 'portrait'
+      if (isCurrent) await lockOrientation(orientation, log)
+      if (isCurrent) useLockedOrientation.setState({ orientation })
     })()
     return () => {
       isCurrent = false
-      useCameraFacing.setState({ facing: null })
+      useLockedOrientation.setState({ orientation: null })
     }
   }, [path, isLandscape])
 }

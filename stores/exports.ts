@@ -1,18 +1,21 @@
+import { currentStrings } from './language'
 import { log } from './log'
 import { showError } from './notices'
 import type { FileRef } from '@/device/files/contract'
 import { files } from '@/device/files/files'
 import { shareFile } from '@/device/sharing/share-file'
 import { baseNameFor } from '@/lib/file-names'
-import { strings } from '@/lib/strings'
 
 let isSharing = false
 
 /** One at a time, since Android rejects a second sheet. The file stays whatever happens. */
-export async function share(file: FileRef): Promise<void> {
+export async function shareStoredFile(file: FileRef): Promise<void> {
   if (isSharing) return
   isSharing = true
-  await shareFile(file).catch(() => showError(strings.errors.sharing))
+  await shareFile(file).catch((cause) => {
+    log.error('sharing', cause)
+    showError(currentStrings().errors.sharing)
+  })
   isSharing = false
 }
 
@@ -25,10 +28,11 @@ export async function shareText(name: string, text: string): Promise<void> {
     } finally {
       sink.close()
     }
-  } catch {
-    return showError(strings.errors.exportFailed)
+  } catch (cause) {
+    log.error('export', cause)
+    return showError(currentStrings().errors.exportFailed)
   }
-  await share(file)
+  await shareStoredFile(file)
 }
 
 export async function clearTemporaryFiles(): Promise<void> {

@@ -1,5 +1,5 @@
 import { getLocales, useLocales } from 'expo-localization'
-import { useSettings } from './settings'
+import { useSettings } from './settings-state'
 import { STRINGS, type Strings } from '@/lib/strings'
 import { languageFor } from '@/lib/strings/language'
 import type { Language } from '@/lib/model'

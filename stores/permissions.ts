@@ -1,4 +1,6 @@
 import { create } from 'zustand'
+import { currentStrings } from './language'
+import { log } from './log'
 import { ask } from './notices'
 import {
   askSystem,
@@ -7,7 +9,6 @@ import {
   type Permission,
   type PermissionStatus,
 } from '@/device/permissions/permissions'
-import { strings } from '@/lib/strings'
 
 export const usePermissions = create<Record<Permission, PermissionStatus>>(() => ({
   microphone: 'undetermined',
@@ -21,7 +22,7 @@ export function isVoiceDenied({ microphone, speech } = usePermissions.getState()
 
 export async function refreshPermissions(): Promise<void> {
   const statuses = await Promise.all(
-    PERMISSIONS.map((permission) => askSystem(permission, 'check'))
+    PERMISSIONS.map((permission) => askSystem(permission, 'check', log))
   )
   usePermissions.setState(
     Object.fromEntries(PERMISSIONS.map((permission, at) => [permission, statuses[at]]))
@@ -32,12 +33,13 @@ export async function refreshPermissions(): Promise<void> {
 export async function requestPermissions(...wanted: Permission[]): Promise<void> {
   for (const permission of wanted) {
     if (usePermissions.getState()[permission] === 'granted') continue
-    usePermissions.setState({ [permission]: await askSystem(permission, 'request') })
+    usePermissions.setState({ [permission]: await askSystem(permission, 'request', log) })
   }
 }
 
 export async function openPermissionSettings(): Promise<void> {
   if (await openSystemSettings()) return
-  await ask({ title: strings.settings.browserTitle, message: strings.settings.browserMessage })
+  const { browserTitle: title, browserMessage: message } = currentStrings().settings
+  await ask({ title, message })
   await refreshPermissions()
 }

@@ -1,9 +1,9 @@
-import { create } from 'zustand'
 import { persist } from './persist'
+import { useSettings } from './settings-state'
 import { settingsRecord } from '@/db/settings'
 import { DEFAULT_SETTINGS, type Settings } from '@/lib/model'
 
-export const useSettings = create<Settings>(() => DEFAULT_SETTINGS)
+export { useSettings }
 
 export async function loadSettings(): Promise<number> {
   const { value, unreadable } = await settingsRecord.load()
@@ -12,7 +12,8 @@ export async function loadSettings(): Promise<number> {
 }
 
 export function changeSettings(change: Partial<Settings>): void {
-  useSettings.setState(change)
+  const { locale } = change
+  useSettings.setState(locale && locale !== 'en-US' ? { chineseLocale: locale, ...change } : change)
   const settings = useSettings.getState()
   void persist('settings', () => settingsRecord.save(settings))
 }

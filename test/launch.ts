@@ -1,57 +1,83 @@
+import { AppState } from 'react-native'
 import { pass } from './clock'
 import { storage } from './mocks/async-storage'
+import { Recorder } from './mocks/expo-audio'
+import { CameraView } from './mocks/expo-camera'
+import { shareSheet } from './mocks/expo-sharing'
 import { killApp } from './mocks/system'
 import { storedRecords } from './records'
+import { handleOf as recorderHandleOf } from '@/device/audio/recorder-handle'
+import { handleOf as cameraHandleOf } from '@/device/camera/view-handle'
+import { useNotices, usePermissions, useStudio } from '@/stores'
+import { createStudio } from '@/studio/create-studio'
+import { DEVICE_PARTS } from '@/studio/device-parts'
 
-const STORES = [
-  'camera',
-  'drafts',
-  'filming',
-  'lifecycle',
-  'microphone',
-  'notices',
-  'prompter',
-  'reading',
-  'reference-audio',
-  'settings',
-  'takes',
-  'voice',
-]
+let connections: (() => void)[] = []
 
-// These hold no state and are slow to load, so every launch shares them.
-for (const name of [
-  'react',
-  'react-native',
-  'zod',
-  'zustand',
-  '@/lib/model',
-  '@/lib/strings',
-  '@/lib/reading/session',
-  '@/lib/script/parse',
-  '@/lib/subtitles/cues',
-  '@/lib/subtitles/export',
-  '@/lib/take/media',
-  '@/lib/terms/validate',
-  '@/lib/speech/utterances',
-]) {
-  const loaded = jest.requireActual(name)
-  jest.doMock(name, () => loaded)
-}
+export const live = () => useStudio.getState()
 
-/** Ends any running app and starts the stores afresh. It returns all that they export. */
-export async function launch(data?) {
+/** Ends any running app and makes a new studio, on the phone's adapters over the mocks. */
+export async function launch(data?, parts = {}) {
+  shareSheet.close()
   await pass()
   killApp()
+  for (const disconnect of connections) disconnect()
+  for (const store of [useNotices, usePermissions] as any[]) store.setState(store.getInitialState())
   if (data) storage.fill(storedRecords(data))
-  const app: any = { toasts: [] }
-  jest.isolateModules(() => {
-    for (const name of STORES) Object.assign(app, jest.requireActual(`@/stores/${name}`))
-  })
-  app.useNotices.subscribe(({ toast }, before) => {
-    if (toast && toast !== before.toast) app.toasts.push(toast.message)
-  })
-  app.connectStores()
-  await app.loadApp()
-  await pass()
-  return app
+
+  const meter = { isOn: false, send: (_db) => {} }
+  const createLevelMeter = (onLevel) => {
+    meter.send = onLevel
+    return {
+      start: async () => void (meter.isOn = true),
+      stop: async () => void (meter.isOn = false),
+      worksWhileRecording: false,
+    }
+  }
+  const studio = createStudio({ ...DEVICE_PARTS, createLevelMeter, ...parts })
+  const toasts: string[] = []
+  connections = [
+    studio.disconnect,
+    useNotices.subscribe(({ toast }, before) => {
+      if (toast && toast !== before.toast) toasts.push(toast.message)
+    }),
+  ]
+  studio.onAudioRecorderReady(recorderHandleOf(new Recorder() as any))
+  await studio.launch()
+  AppState.addEventListener('change', studio.onAppState)
+  return { ...studio, toasts, meter }
+}
+
+/** Also opens the camera. The mock's view is there whenever the studio asks for a preview. */
+export async function launchCamera(data?, parts?) {
+  const app = await launch(data, parts)
+  let view
+
+  function mount() {
+    const mounted = (view = new CameraView({
+      mode: 'video',
+      onCameraReady: () => app.onPreviewReady(cameraHandleOf(mounted as any)),
+      onMountError: app.onPreviewError,
+    }))
+    mounted.componentDidMount()
+    app.onPreviewMounted()
+  }
+
+  function unmount() {
+    view.componentWillUnmount()
+    view = undefined
+    app.onPreviewUnmounted()
+  }
+
+  function follow() {
+    const isWanted = live().camera === 'opening' || live().camera === 'ready'
+    if (isWanted !== Boolean(view)) (isWanted ? mount : unmount)()
+  }
+
+  connections.push(
+    useStudio.subscribe((now, was) => now.camera !== was.camera && queueMicrotask(follow))
+  )
+  void app.openCamera()
+  await pass(150)
+  return { ...app, turnScreen: () => view && (unmount(), mount()) }
 }

@@ -6,7 +6,7 @@ export const DATE = '2027-01-05T09:30:00.000Z'
 export const LESSON =
   '早晨各位同學。今日上地理堂！請打開課本第五頁。我哋先講香港嘅山脈。跟住再睇河流同水塘。'
 
-/** Storage as the app would have left it, by key. The first script is the current one. */
+/** Storage as a returning user with no countdown has it, by key. The first script is current. */
 export function storedRecords({ scripts = [], settings = {}, terms = [], drafts = [] }: any = {}) {
   const entry = (kind, id, data) => [
     `teleprompter/${kind}/${id}`,
@@ -33,6 +33,8 @@ export function storedRecords({ scripts = [], settings = {}, terms = [], drafts 
     }),
     entry('settings', 1, {
       ...DEFAULT_SETTINGS,
+      countdownSeconds: 0,
+      hasSeenCommandsTip: true,
       currentScriptId: scripts.length ? 'script0' : null,
       ...settings,
     }),

@@ -9,10 +9,8 @@ import { shareSheet } from './mocks/expo-sharing'
 import { speech } from './mocks/expo-speech-recognition'
 import { permissions } from './mocks/permissions'
 import { LESSON, storedRecords } from './records'
-import { useMicrophone } from '@/stores/microphone'
-import { useNotices } from '@/stores/notices'
-import { leavePrompter } from '@/stores/prompter'
-import { useReading } from '@/stores/reading'
+import { scripts, useNotices } from '@/stores'
+import { studio } from '@/studio'
 
 // The router's test library installs Reanimated's own mock, which lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => false
@@ -59,10 +57,11 @@ describe('acceptance', () => {
   beforeEach(() => jest.spyOn(console, 'error'))
 
   afterEach(async () => {
-    await act(async () => leavePrompter())
+    await act(async () => studio.leavePrompter())
     await wait(2000)
     screen.unmount()
-    for (const store of [useReading, useMicrophone, useNotices] as any[])
+    await wait(2000)
+    for (const store of [scripts.useItems, useNotices] as any[])
       store.setState(store.getInitialState())
     expect(console.error).not.toHaveBeenCalled()
   })

@@ -7,6 +7,8 @@ import * as speech from './mocks/expo-speech-recognition'
 import * as video from './mocks/expo-video'
 import * as system from './mocks/system'
 
+const DEVICE_LOCALES = [{ languageCode: 'en', regionCode: 'HK' }]
+
 // The same instances serve every launch of the app, as a phone's disk and services do.
 const LIBRARIES = {
   '@react-native-async-storage/async-storage': storage,
@@ -16,6 +18,7 @@ const LIBRARIES = {
   'expo-sharing': sharing,
   'expo-speech-recognition': speech,
   'expo-video': video,
+  'expo-localization': { getLocales: () => DEVICE_LOCALES, useLocales: () => DEVICE_LOCALES },
   'expo-crypto': { randomUUID: jest.requireActual('node:crypto').randomUUID },
 }
 for (const [name, mock] of Object.entries(LIBRARIES)) jest.doMock(name, () => mock)
@@ -26,4 +29,7 @@ beforeEach(() => {
   system.resetPhone()
 })
 
-afterEach(() => jest.clearAllTimers())
+afterEach(() => {
+  sharing.shareSheet.close()
+  jest.clearAllTimers()
+})

@@ -11,7 +11,7 @@ import { enableScreens } from 'react-native-screens'
 import { Icon } from '@/components/ui/icon'
 import { usePalette } from '@/hooks/use-palette'
 import { strings } from '@/lib/strings'
-import { useReading } from '@/stores/reading'
+import { useReading } from '@/stores/studio'
 
 const TABS = [
   { name: 'index', title: strings.tabs.library, icon: LibraryBig },

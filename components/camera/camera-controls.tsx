@@ -17,9 +17,8 @@ import { Button } from '@/components/ui/button'
 import { flex, Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { strings } from '@/lib/strings'
-import { useFilming } from '@/stores/filming'
-import { startReading } from '@/stores/prompter'
-import { pauseReading, useReading } from '@/stores/reading'
+import { useReading, useStudio } from '@/stores/studio'
+import { studio } from '@/studio'
 
 const text = strings.camera
 
@@ -31,7 +30,7 @@ export function CameraControls({
   onFullScreen(isOn: boolean): void
 }): ReactElement {
   const state = useReading((reading) => reading.state)
-  const isFilming = useFilming((filming) => filming.take.phase !== 'idle')
+  const isFilming = useStudio(({ take }) => take.phase !== 'idle')
   const tile = { size: 'tile', variant: 'ghost', style: flex.fill } as const
   const startLabel =
     state === 'paused' ? text.resumeReading : isFilming ? strings.prompter.startOver : text.rehearse
@@ -57,9 +56,9 @@ export function CameraControls({
       <Row>
         <ReturnButtons />
         {state === 'running' ? (
-          <Button {...tile} icon={Pause} label={text.pauseReading} onPress={pauseReading} />
+          <Button {...tile} icon={Pause} label={text.pauseReading} onPress={studio.pause} />
         ) : (
-          <Button {...tile} icon={Play} label={startLabel} onPress={startReading} />
+          <Button {...tile} icon={Play} label={startLabel} onPress={studio.start} />
         )}
         <Button
           {...tile}

@@ -6,12 +6,11 @@ import { CameraBanner } from './camera-banner'
 import { CameraControls } from './camera-controls'
 import { useHidingControls } from './use-hiding-controls'
 import { LiveScript } from '@/components/script-view/live-script'
-import { useCameraFacing } from '@/hooks/use-orientation'
 import { strings } from '@/lib/strings'
 import { RADIUS, SPACE, STAGE } from '@/lib/theme'
-import { useCamera } from '@/stores/camera'
-import { useFilming } from '@/stores/filming'
 import { useSettings } from '@/stores/settings'
+import { useLockedOrientation } from '@/stores/orientation'
+import { useStudio } from '@/stores/studio'
 
 const CONTROLS_WIDTH = 310
 /** On its side the panel runs the whole height, and the setting gives its width. */
@@ -23,9 +22,9 @@ export function CameraOverlay(): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets()
   const share = useSettings((settings) => settings.panelHeight)
   const opacity = useSettings((settings) => settings.panelOpacity)
-  const isLensOnRight = useCameraFacing(({ facing }) => facing === 'landscape-left')
-  const isOpen = useCamera((camera) => camera.status === 'open')
-  const isRecording = useFilming((filming) => filming.take.phase === 'recording')
+  const isLensOnRight = useLockedOrientation(({ orientation }) => orientation === 'landscape-left')
+  const isOpen = useStudio(({ camera }) => camera === 'opening' || camera === 'ready')
+  const isRecording = useStudio(({ take }) => take.phase === 'recording')
   const [isFullScreen, setFullScreen] = useState(false)
   const { isHidden, show } = useHidingControls(isFullScreen && isOpen)
 

@@ -8,41 +8,34 @@ import { TakeSheet } from '@/components/takes/take-sheet'
 import { CameraPreview } from '@/device/camera/camera-preview'
 import { useKeepAwake } from '@/hooks/use-keep-awake'
 import { useLeaveGuard } from '@/hooks/use-leave-guard'
-import { useCameraFacing } from '@/hooks/use-orientation'
 import { OnStage } from '@/hooks/use-palette'
 import { strings } from '@/lib/strings'
 import { STAGE } from '@/lib/theme'
-import { onCameraReady, useCamera } from '@/stores/camera'
-import {
-  closeReview,
-  leaveCamera,
-  onCameraError,
-  onCameraGone,
-  stopTake,
-  useFilming,
-} from '@/stores/filming'
 import { ask } from '@/stores/notices'
 import { usePermissions } from '@/stores/permissions'
+import { useLockedOrientation } from '@/stores/orientation'
+import { useStudio } from '@/stores/studio'
+import { studio } from '@/studio'
 
 export function CameraScreen(): ReactElement | null {
   const isFocused = useIsFocused()
   const hasWords = useHasWords()
   if (!isFocused) return null
-  return hasWords ? <Studio /> : <NoScript />
+  return hasWords ? <CameraStage /> : <NoScript />
 }
 
-function Studio(): ReactElement {
-  const status = useCamera((camera) => camera.status)
-  const facing = useCameraFacing((screen) => screen.facing)
+function CameraStage(): ReactElement {
+  const isOpen = useStudio(({ camera }) => camera === 'opening' || camera === 'ready')
+  const facing = useLockedOrientation(({ orientation }) => orientation)
   const { camera, microphone } = usePermissions()
-  const isFilming = useFilming((filming) => filming.take.phase !== 'idle')
-  const reviewedId = useFilming((filming) => filming.review?.takeId)
+  const isFilming = useStudio(({ take }) => take.phase !== 'idle')
+  const reviewedId = useStudio(({ reviewedTakeId }) => reviewedTakeId)
   const [isSilentChosen, setSilentChosen] = useState(false)
 
   useFocusEffect(
     useCallback(() => {
-      closeReview()
-      return leaveCamera
+      void studio.openCamera()
+      return studio.leaveCamera
     }, [])
   )
   useKeepAwake('camera', true)
@@ -54,19 +47,19 @@ function Studio(): ReactElement {
   return (
     <OnStage value>
       <View style={styles.screen}>
-        {status === 'open' && facing && !missing && (
+        {isOpen && facing && !missing && (
           <Preview key={`${facing} ${withSound}`} withSound={withSound} />
         )}
         {!missing && <CameraOverlay />}
-        {missing && status === 'open' && (
+        {missing && isOpen && (
           <PermissionGate missing={missing} onFilmSilently={() => setSilentChosen(true)} />
         )}
       </View>
       {reviewedId && !isFilming && (
         <TakeSheet
           takeId={reviewedId}
-          onClose={() => closeReview()}
-          onRecordAgain={() => closeReview({ recordAgain: true })}
+          onClose={studio.openCamera}
+          onRecordAgain={studio.recordAgain}
         />
       )}
     </OnStage>
@@ -74,8 +67,17 @@ function Studio(): ReactElement {
 }
 
 function Preview({ withSound }: { withSound: boolean }): ReactElement {
-  useEffect(() => onCameraGone, [])
-  return <CameraPreview withSound={withSound} onReady={onCameraReady} onError={onCameraError} />
+  useEffect(() => {
+    studio.onPreviewMounted()
+    return studio.onPreviewUnmounted
+  }, [])
+  return (
+    <CameraPreview
+      withSound={withSound}
+      onReady={studio.onPreviewReady}
+      onError={studio.onPreviewError}
+    />
+  )
 }
 
 async function saveAndLeave(): Promise<boolean> {
@@ -86,7 +88,7 @@ async function saveAndLeave(): Promise<boolean> {
     keepRecording: cancelLabel,
   } = strings.camera
   const isConfirmed = await ask({ title, message, confirmLabel, cancelLabel })
-  if (isConfirmed) await stopTake('finished')
+  if (isConfirmed) await studio.finishRecording()
   return isConfirmed
 }
 

@@ -7,12 +7,12 @@ import { formatClock } from '@/lib/format'
 import { strings } from '@/lib/strings'
 import { RADIUS, SPACE, STAGE } from '@/lib/theme'
 import { now } from '@/lib/time'
-import { useCamera } from '@/stores/camera'
-import { startTake, stopTake, useFilming } from '@/stores/filming'
+import { useStudio } from '@/stores/studio'
+import { studio } from '@/studio'
 
 export function RecordButton(): ReactElement {
-  const phase = useFilming((filming) => filming.take.phase)
-  const isReady = useCamera((camera) => camera.handle !== null)
+  const phase = useStudio(({ take }) => take.phase)
+  const isReady = useStudio(({ camera }) => camera === 'ready')
   const seconds = useSeconds(filmedMs, phase === 'recording')
   const isFilming = phase === 'recording' || phase === 'stopping'
   const label = isFilming ? strings.camera.finishRecording : strings.camera.record
@@ -21,7 +21,7 @@ export function RecordButton(): ReactElement {
       aria-label={label}
       // The second tap of a double tap must not end the take that the first one began.
       disabled={phase === 'recording' ? seconds < 1 : phase !== 'idle' || !isReady}
-      onPress={isFilming ? () => stopTake('finished') : startTake}
+      onPress={isFilming ? studio.finishRecording : studio.record}
       style={styles.button}>
       <View style={[styles.symbol, isFilming && styles.square]} />
       <Text variant="label" maxFontSizeMultiplier={1.3} style={styles.text}>
@@ -41,8 +41,8 @@ export function RecordButton(): ReactElement {
 }
 
 function filmedMs(): number {
-  const { take } = useFilming.getState()
-  return 'calledAt' in take ? now() - take.calledAt : 0
+  const { take } = useStudio.getState()
+  return 'startedAt' in take ? now() - take.startedAt : 0
 }
 
 const styles = StyleSheet.create({

@@ -12,7 +12,7 @@ import type { Script } from '@/lib/model'
 import { searchScripts } from '@/lib/script/search'
 import { strings } from '@/lib/strings'
 import { scripts } from '@/stores/library'
-import { startDemo } from '@/stores/prompter'
+import { studio } from '@/studio'
 
 const text = strings.library
 
@@ -55,5 +55,5 @@ function create(): void {
 
 function tryDemo(): void {
   router.navigate('/prompter')
-  startDemo()
+  studio.startDemo()
 }

@@ -4,14 +4,14 @@ import type { ReactElement } from 'react'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { strings } from '@/lib/strings'
-import { useReading } from '@/stores/reading'
+import { useReading } from '@/stores/studio'
 
 export function useHasWords(): boolean {
-  return useReading((reading) => Boolean(reading.session?.script.tokens.length))
+  return useReading((reading) => Boolean(reading.script?.tokens.length))
 }
 
 export function NoScript(): ReactElement {
-  const isWordless = useReading((reading) => reading.session !== null)
+  const isWordless = useReading((reading) => reading.script !== null)
   const { noScriptTitle, noScriptMessage, noWordsTitle, noWordsMessage } = strings.prompter
   return (
     <EmptyState

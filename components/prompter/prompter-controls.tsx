@@ -10,10 +10,9 @@ import { Button } from '@/components/ui/button'
 import { flex, Row } from '@/components/ui/row'
 import { Toggle } from '@/components/ui/toggle'
 import { strings } from '@/lib/strings'
-import { useMicrophone } from '@/stores/microphone'
-import { setRecordReferenceAudio, startReading } from '@/stores/prompter'
-import { pauseReading, useReading, withSession } from '@/stores/reading'
 import { useSettings } from '@/stores/settings'
+import { useReading, useStudio } from '@/stores/studio'
+import { studio } from '@/studio'
 
 const text = strings.prompter
 
@@ -34,7 +33,7 @@ export function PrompterControls(): ReactElement {
             variant="primary"
             icon={Pause}
             label={text.pause}
-            onPress={pauseReading}
+            onPress={studio.pause}
           />
         ) : (
           <Button
@@ -42,7 +41,7 @@ export function PrompterControls(): ReactElement {
             variant="primary"
             icon={Play}
             label={{ idle: text.start, paused: text.resume, finished: text.startOver }[state]}
-            onPress={() => startReading({ withReferenceAudio: true })}
+            onPress={studio.start}
           />
         )}
         {state === 'idle' && !isAtStart ? (
@@ -51,7 +50,7 @@ export function PrompterControls(): ReactElement {
             variant="ghost"
             icon={ListRestart}
             label={text.startOver}
-            onPress={() => withSession((session) => session.beginAt(0))}
+            onPress={studio.startOver}
           />
         ) : (
           <Button
@@ -60,7 +59,7 @@ export function PrompterControls(): ReactElement {
             icon={Check}
             label={text.finish}
             disabled={!isUnderWay}
-            onPress={() => withSession((session) => session.finish())}
+            onPress={studio.finish}
           />
         )}
       </Row>
@@ -70,7 +69,7 @@ export function PrompterControls(): ReactElement {
 
 function ReferenceRow(): ReactElement {
   const isOn = useSettings((settings) => settings.recordReferenceAudio)
-  const isRecording = useMicrophone((microphone) => microphone.recording === 'reference')
+  const isRecording = useStudio(({ recording }) => recording === 'reference')
   return (
     <Row>
       <Button
@@ -84,7 +83,7 @@ function ReferenceRow(): ReactElement {
         size="small"
         label={isRecording ? strings.reference.recording : strings.reference.record}
         value={isOn}
-        onChange={setRecordReferenceAudio}
+        onChange={studio.setRecordReferenceAudio}
       />
     </Row>
   )

@@ -18,16 +18,20 @@ import { useKeepAwake } from '@/hooks/use-keep-awake'
 import { OnStage } from '@/hooks/use-palette'
 import { strings } from '@/lib/strings'
 import { CONTENT_WIDTH, SPACE, STAGE } from '@/lib/theme'
-import { useMicrophone } from '@/stores/microphone'
-import { leavePrompter } from '@/stores/prompter'
-import { useReading } from '@/stores/reading'
+import { useReading, useStudio } from '@/stores/studio'
+import { studio } from '@/studio'
 
 const READING_SHARE = 0.22
 
 export function PrompterScreen(): ReactElement | null {
   const isFocused = useIsFocused()
   const hasWords = useHasWords()
-  useFocusEffect(useCallback(() => leavePrompter, []))
+  useFocusEffect(
+    useCallback(() => {
+      studio.openPrompter()
+      return studio.leavePrompter
+    }, [])
+  )
   if (!isFocused) return null
   return hasWords ? <Stage /> : <NoScript />
 }
@@ -36,7 +40,7 @@ function Stage(): ReactElement {
   const { width, height } = useWindowDimensions()
   const isRunning = useReading((reading) => reading.state === 'running')
   const isDemo = useReading((reading) => reading.isDemo)
-  const isRecording = useMicrophone((microphone) => microphone.recording !== null)
+  const isRecording = useStudio(({ recording }) => recording !== null)
   useKeepAwake('prompter', isRunning || isRecording)
   const isWide = width > height
   // The tab bar keeps the controls off the home bar until it hides.

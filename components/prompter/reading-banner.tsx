@@ -2,10 +2,9 @@ import type { ReactElement } from 'react'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { strings } from '@/lib/strings'
-import { giveWayToFixedScroll, tryVoiceAgain } from '@/stores/microphone'
 import { openPermissionSettings } from '@/stores/permissions'
-import { setDemo, useReading, withSession } from '@/stores/reading'
-import { useVoice } from '@/stores/voice'
+import { useReading, useStudio } from '@/stores/studio'
+import { studio } from '@/studio'
 
 const text = strings.prompter
 
@@ -14,13 +13,13 @@ export function ReadingBanner(): ReactElement | null {
   const isDemo = useReading((reading) => reading.isDemo)
   const obstacle = useReading((reading) => reading.obstacle)
   const hasOffer = useReading((reading) => reading.offer !== null && reading.state === 'running')
-  const isSilent = useVoice((voice) => voice.isSilent)
+  const isSilent = useStudio(({ isSilent }) => isSilent)
 
   if (isDemo)
     return (
       <Banner
         message={strings.demo.note}
-        action={{ label: strings.demo.exit, onPress: () => setDemo(false) }}
+        action={{ label: strings.demo.exit, onPress: studio.exitDemo }}
       />
     )
   if (obstacle === 'denied') {
@@ -31,28 +30,22 @@ export function ReadingBanner(): ReactElement | null {
       />
     )
   }
-  if (obstacle === 'cannot-share' || obstacle === 'off-while-filming')
+  if (obstacle === 'android-12-recording' || obstacle === 'off-while-filming')
     return <Banner message={text.obstacles[obstacle]} />
   if (obstacle)
     return (
       <Banner
         message={text.obstacles[obstacle]}
-        action={{ label: text.tryVoice, onPress: tryVoiceAgain }}
+        action={{ label: text.tryVoice, onPress: studio.tryVoiceAgain }}
       />
     )
   if (hasOffer) {
-    return (
-      <Button
-        variant="primary"
-        label={text.continueHere}
-        onPress={() => withSession((session) => session.continueHere())}
-      />
-    )
+    return <Button variant="primary" label={text.continueHere} onPress={studio.next} />
   }
   return isSilent ? (
     <Banner
       message={text.silence}
-      action={{ label: text.useFixed, onPress: giveWayToFixedScroll }}
+      action={{ label: text.useFixed, onPress: studio.chooseFixedScroll }}
     />
   ) : null
 }

@@ -4,7 +4,8 @@ import { Text } from '@/components/ui/text'
 import { useSeconds } from '@/hooks/use-seconds'
 import { formatClock } from '@/lib/format'
 import { strings } from '@/lib/strings'
-import { useReading } from '@/stores/reading'
+import { useReading } from '@/stores/studio'
+import { studio } from '@/studio'
 
 export function ReadingClock(): ReactElement {
   const state = useReading((reading) => reading.state)
@@ -30,5 +31,5 @@ export function ReadingClock(): ReactElement {
 }
 
 function elapsedMs(): number {
-  return useReading.getState().session?.elapsedMs() ?? 0
+  return studio.elapsedMs()
 }

@@ -4,24 +4,14 @@ import type { ReactElement } from 'react'
 import { Button } from '@/components/ui/button'
 import { flex } from '@/components/ui/row'
 import { strings } from '@/lib/strings'
-import { withSession } from '@/stores/reading'
+import { studio } from '@/studio'
 
 export function ReturnButtons(): ReactElement {
   const tile = { size: 'tile', variant: 'ghost', style: flex.fill } as const
   return (
     <>
-      <Button
-        {...tile}
-        icon={SkipBack}
-        label={strings.prompter.back}
-        onPress={() => withSession((session) => session.back())}
-      />
-      <Button
-        {...tile}
-        icon={RotateCcw}
-        label={strings.prompter.reread}
-        onPress={() => withSession((session) => session.reread())}
-      />
+      <Button {...tile} icon={SkipBack} label={strings.prompter.back} onPress={studio.back} />
+      <Button {...tile} icon={RotateCcw} label={strings.prompter.reread} onPress={studio.reread} />
     </>
   )
 }

@@ -4,14 +4,13 @@ import { flex, Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { strings } from '@/lib/strings'
 import { PALETTES, SPACE } from '@/lib/theme'
-import { useReading, type Reading } from '@/stores/reading'
-import { useVoice } from '@/stores/voice'
+import { useReading, useStudio, type Reading } from '@/stores/studio'
 
 /** Whether the app is listening and what it last heard, with sentence mode's progress. */
 export function StatusLine(): ReactElement {
   const restingText = useReading(describe)
   const isBySentence = useReading((reading) => reading.mode === 'sentence')
-  const isListening = useVoice((voice) => voice.status === 'listening')
+  const isListening = useStudio(({ voice }) => voice === 'listening')
   return (
     <View style={styles.status}>
       {isBySentence && <SentenceProgress />}
@@ -36,7 +35,7 @@ export function StatusLine(): ReactElement {
 }
 
 function Heard(): ReactElement {
-  const heard = useVoice((voice) => voice.heard)
+  const heard = useStudio(({ heard }) => heard)
   return (
     <Text
       style={StyleSheet.absoluteFill}

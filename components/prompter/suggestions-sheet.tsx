@@ -5,16 +5,16 @@ import { flex, Row } from '@/components/ui/row'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
 import { strings } from '@/lib/strings'
-import { dismissSuggestions } from '@/stores/prompter'
-import { useReading } from '@/stores/reading'
-import { saveTerm, terms } from '@/stores/terms'
+import { terms } from '@/stores/terms'
+import { useStudio } from '@/stores/studio'
+import { studio } from '@/studio'
 
 export function SuggestionsSheet(): ReactElement | null {
-  const suggestions = useReading((reading) => reading.suggestions)
+  const suggestions = useStudio(({ suggestions }) => suggestions)
   const known = terms.useItems((list) => list.items)
   if (suggestions.length === 0) return null
   return (
-    <Sheet title={strings.prompter.suggestionsTitle} onClose={dismissSuggestions}>
+    <Sheet title={strings.prompter.suggestionsTitle} onClose={studio.dismissSuggestions}>
       <Text variant="note">{strings.prompter.suggestionsMessage}</Text>
       {suggestions.map(({ heard, text }) => (
         <Row key={heard}>
@@ -25,7 +25,7 @@ export function SuggestionsSheet(): ReactElement | null {
             <Button
               label={strings.common.add}
               aria-label={strings.common.on(strings.common.add, text)}
-              onPress={() => saveTerm({ kind: 'correction', heard, text })}
+              onPress={() => studio.acceptSuggestion({ heard, text })}
             />
           )}
         </Row>

@@ -16,12 +16,9 @@ import type { ReferenceAudio } from '@/lib/model'
 import { strings } from '@/lib/strings'
 import { scripts } from '@/stores/library'
 import { askToDelete } from '@/stores/notices'
-import {
-  deleteReferenceAudio,
-  referenceFile,
-  shareReferenceAudio,
-  useReferenceAudio,
-} from '@/stores/reference-audio'
+import { shareStoredFile } from '@/stores/exports'
+import { audioFile, useReferenceAudio } from '@/stores/reference-audio'
+import { studio } from '@/studio'
 
 const text = strings.reference
 
@@ -39,9 +36,9 @@ export function ReferenceScreen(): ReactElement {
 }
 
 function Recording({ audio }: { audio: ReferenceAudio }): ReactElement {
-  const uri = useFileUri(referenceFile(audio))
+  const uri = useFileUri(audioFile(audio.parts[0]))
   async function remove(): Promise<void> {
-    if (await askToDelete(text.deleteTitle, text.deleteMessage)) await deleteReferenceAudio()
+    if (await askToDelete(text.deleteTitle, text.deleteMessage)) await studio.deleteReferenceAudio()
   }
   return (
     <Card title={scripts.find(audio.scriptId)?.title ?? text.title}>
@@ -52,7 +49,7 @@ function Recording({ audio }: { audio: ReferenceAudio }): ReactElement {
       <Button
         icon={Share}
         label={strings.common.share}
-        onPress={() => shareReferenceAudio(audio)}
+        onPress={() => shareStoredFile(audioFile(audio.parts[0]))}
       />
       <Button variant="danger" icon={Trash} label={strings.common.delete} onPress={remove} />
       <Text variant="note">{text.note}</Text>
@@ -61,7 +58,7 @@ function Recording({ audio }: { audio: ReferenceAudio }): ReactElement {
 }
 
 function PlayButton({ uri }: { uri: string }): ReactElement {
-  const { isPlaying, toggle } = usePlayback(uri)
+  const { isPlaying, toggle } = usePlayback(uri, studio.prepareToPlay)
   return (
     <Button
       variant="primary"

@@ -4,17 +4,17 @@ import { Stepper } from '@/components/ui/stepper'
 import { Toggle } from '@/components/ui/toggle'
 import { RANGES, speedSettingOf } from '@/lib/model'
 import { strings } from '@/lib/strings'
-import { useFilming } from '@/stores/filming'
-import { tryVoiceAgain } from '@/stores/microphone'
 import { isVoiceDenied, usePermissions } from '@/stores/permissions'
 import { changeSettings, useSettings } from '@/stores/settings'
+import { useStudio } from '@/stores/studio'
+import { studio } from '@/studio'
 
 const text = strings.settings
 
 export function ReadingSettings(): ReactElement {
   const { followMode, locale, mirror, landscape } = useSettings()
   const isDenied = usePermissions(isVoiceDenied)
-  const isFilming = useFilming((filming) => filming.take.phase !== 'idle')
+  const isFilming = useStudio(({ take }) => take.phase !== 'idle')
   return (
     <>
       <SettingStepper name="fontSize" label={text.fontSize} show={text.points} />
@@ -35,7 +35,7 @@ export function ReadingSettings(): ReactElement {
         disabled={isDenied ? ['voice', 'sentence'] : []}
         onChange={(mode) => {
           if (!isDenied) changeSettings({ followMode: mode })
-          tryVoiceAgain()
+          studio.tryVoiceAgain()
         }}
       />
       <Choice

@@ -8,13 +8,13 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { QuestionDialog } from './question-dialog'
 import { Toast } from './toast'
 import { AudioRecorder } from '@/device/audio/audio-recorder'
-import { useOrientation } from '@/hooks/use-orientation'
 import { SystemPalette, useSystemPalette } from '@/hooks/use-palette'
 import { InterfaceStrings } from '@/hooks/use-strings'
 import { STRINGS } from '@/lib/strings'
 import { PALETTES } from '@/lib/theme'
 import { useLanguage } from '@/stores/language'
-import { attachAudioRecorder } from '@/stores/reference-audio'
+import { useOrientation } from '@/hooks/use-orientation'
+import { studio } from '@/studio'
 
 /** What lives above every screen. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
@@ -40,7 +40,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
             <StatusBar style="auto" />
             {children}
             <OrientationLock />
-            <AudioRecorder onReady={attachAudioRecorder} />
+            <AudioRecorder onReady={studio.onAudioRecorderReady} />
             <QuestionDialog />
             <PortalHost />
             <Toast />

@@ -17,15 +17,9 @@ import { strings } from '@/lib/strings'
 import { RADIUS, STAGE } from '@/lib/theme'
 import { drafts, exportDraft } from '@/stores/drafts'
 import { askToDelete } from '@/stores/notices'
-import {
-  discardTake,
-  isKept,
-  shareTake,
-  takeFile,
-  takes,
-  useConversion,
-  type KeptTake,
-} from '@/stores/takes'
+import { useStudio } from '@/stores/studio'
+import { isKept, takeFile, takes, type KeptTake } from '@/stores/takes'
+import { studio } from '@/studio'
 
 type Props = { takeId: string; onClose(): void; onRecordAgain?(): void }
 
@@ -34,15 +28,15 @@ const text = strings.takes
 export function TakeSheet({ takeId, onClose, onRecordAgain }: Props): ReactElement | null {
   const take = takes.useItems((list) => list.items.filter(isKept).find(({ id }) => id === takeId))
   const draft = drafts.useItems((list) => list.items.find(({ id }) => id === takeId))
-  const converted = useConversion((conversion) =>
-    conversion.takeId === takeId ? conversion.share : null
+  const converted = useStudio(({ conversion }) =>
+    conversion?.takeId === takeId ? conversion.progress : null
   )
   if (!take) return null
   const extension = extensionOf(take.fileName)
 
   const discard = async (): Promise<void> => {
     if (!(await askToDelete(text.discardTitle, text.discardMessage, strings.common.discard))) return
-    await discardTake(take)
+    await studio.discardTake(take.id)
     onClose()
   }
 
@@ -66,7 +60,7 @@ export function TakeSheet({ takeId, onClose, onRecordAgain }: Props): ReactEleme
           icon={Share}
           label={text.share(extension)}
           disabled={converted !== null}
-          onPress={() => shareTake(take)}
+          onPress={() => studio.shareTake(take.id)}
         />
         {draft && (
           <Button

@@ -1,7 +1,8 @@
 import { CameraView } from 'expo-camera'
 import { memo, useRef, type ReactElement } from 'react'
-import { Platform, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
 import { VIDEO_BITS_PER_SECOND, type CameraPreviewProps } from './contract'
+import { handleOf } from './view-handle'
 
 /** A changed prop can rebind the camera and end a take, so every prop here must stay as mounted. */
 export const CameraPreview = memo(function CameraPreview({
@@ -10,15 +11,6 @@ export const CameraPreview = memo(function CameraPreview({
   onError,
 }: CameraPreviewProps): ReactElement {
   const view = useRef<CameraView>(null)
-
-  function handOver(): void {
-    onReady({
-      record: async () =>
-        (await view.current?.recordAsync({ codec: 'avc1' }))?.uri.split('/').pop(),
-      stop: () => view.current?.stopRecording(),
-      writesQuickTime: Platform.OS === 'ios',
-    })
-  }
 
   return (
     <CameraView
@@ -31,7 +23,7 @@ export const CameraPreview = memo(function CameraPreview({
       videoBitrate={VIDEO_BITS_PER_SECOND}
       videoStabilizationMode="off"
       responsiveOrientationWhenOrientationLocked
-      onCameraReady={handOver}
+      onCameraReady={() => view.current && onReady(handleOf(view.current))}
       onMountError={onError}
     />
   )

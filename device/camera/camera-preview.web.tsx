@@ -1,6 +1,6 @@
 import { memo, useEffect, useRef, type ReactElement } from 'react'
 import type { CameraPreviewProps } from './contract'
-import { createStreamRecorder } from './stream-recorder'
+import { createStreamCamera } from './stream-camera'
 
 const FILL = {
   position: 'absolute',
@@ -29,9 +29,9 @@ export const CameraPreview = memo(function CameraPreview({
         if (!isMounted || !video.current) return
         video.current.srcObject = stream
         stream.getVideoTracks()[0].addEventListener('ended', onError)
-        onReady(createStreamRecorder(stream))
+        onReady(createStreamCamera(stream))
       },
-      () => isMounted && onError()
+      (cause) => isMounted && onError(cause)
     )
     return () => {
       isMounted = false

@@ -89,7 +89,7 @@ export class App {
     }, folder)
 }
 
-function installFakeSpeech() {
+export function installFakeSpeech() {
   class FakeRecognition extends EventTarget {
     isLive = false
     start() {

@@ -26,6 +26,8 @@ export const takeSchema = z.object({
 export const referenceAudioSchema = z.object({
   createdAt: timestamp,
   scriptId: z.string().nullable(),
+  /** False until Finish, so that the same reading can add to it. */
+  isFinished: z.boolean(),
   parts: z.array(z.object({ id: z.string(), fileName: z.string(), durationMs: duration })).min(1),
 })
 
@@ -33,7 +35,7 @@ export const referenceAudioSchema = z.object({
 export const unfinishedAudioSchema = z.object({
   id: z.string(),
   createdAt: timestamp,
-  scriptId: z.string(),
+  scriptId: z.string().nullable(),
   scriptTitle: z.string(),
   isContinuation: z.boolean(),
 })

@@ -31,6 +31,8 @@ export const settingsSchema = z.object({
   landscape: z.boolean(),
   /** The language that is spoken. */
   locale: z.enum(LOCALES),
+  /** The one to go back to for a Chinese script, after an English one. */
+  chineseLocale: z.enum(['zh-HK', 'zh-TW']),
   /** The language of the interface. Null follows the device. */
   language: z.enum(LANGUAGES).nullable(),
   spokenCommands: z.boolean(),
@@ -60,6 +62,7 @@ export const DEFAULT_SETTINGS: Settings = {
   mirror: false,
   landscape: false,
   locale: 'zh-HK',
+  chineseLocale: 'zh-HK',
   language: null,
   spokenCommands: true,
   hasSeenCommandsTip: false,

@@ -1,31 +1,24 @@
-import type { ReadingState } from './session'
+/** Why recognition has stopped: its own error, or the user's choice after a long silence. */
+export type VoiceFailure =
+  'service-off' | 'network' | 'language' | 'busy' | 'unavailable' | 'fixed-chosen'
 
 /** Why the script cannot follow the voice just now. */
-export type VoiceObstacle =
-  'denied' | 'unavailable' | 'busy' | 'gave-way' | 'cannot-share' | 'off-while-filming'
+export type VoiceObstacle = VoiceFailure | 'denied' | 'android-12-recording' | 'off-while-filming'
 
 export type Recording = 'video' | 'reference' | null
 
-export type MicrophoneFacts = {
+type MicrophoneFacts = {
   isDenied: boolean
-  failure: 'unavailable' | 'busy' | 'gave-way' | null
+  failure: VoiceFailure | null
   recording: Recording
-  canShare: boolean
+  canListenWhileRecording: boolean
   followWhileFilming: boolean
 }
 
 /** A recording's sound always wins over recognition. */
 export function voiceObstacle(facts: MicrophoneFacts): VoiceObstacle | null {
   if (facts.isDenied) return 'denied'
-  if (facts.recording && !facts.canShare) return 'cannot-share'
+  if (facts.recording && !facts.canListenWhileRecording) return 'android-12-recording'
   if (facts.recording === 'video' && !facts.followWhileFilming) return 'off-while-filming'
   return facts.failure
-}
-
-/**
- * During a recording the recogniser runs on through pauses: a restart could disturb the sound, and
- * the file's subtitles need those words too.
- */
-export function needsRecognizer(state: ReadingState, recording: Recording): boolean {
-  return state === 'running' || recording !== null
 }

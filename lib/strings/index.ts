@@ -7,6 +7,7 @@ import { formats } from './formats'
 import { library } from './library'
 import { locales } from './locales'
 import { modes } from './modes'
+import { otherWindow } from './other-window'
 import { prompter } from './prompter'
 import { reference } from './reference'
 import { settings } from './settings'
@@ -26,6 +27,7 @@ const AREAS = {
   library,
   locales,
   modes,
+  otherWindow,
   prompter,
   reference,
   settings,

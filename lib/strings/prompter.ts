@@ -24,16 +24,23 @@ const english = {
   finished: 'Finished',
   scrolling: (cpm: number) => `Scrolling at ${formatCount(cpm)} characters a minute`,
   starting: 'Starting to listen…',
+  slow: 'Speech recognition is slow to start…',
+  interrupted: 'Paused by a call, an alarm or another app',
+  languageSwitched: (language: string) =>
+    `Recognition language changed to ${language}, to fit this script.`,
   listening: 'Listening',
   voiceUnavailable: 'Voice follow unavailable — using fixed scroll',
   obstacles: {
     denied: 'Microphone or speech permission is off, so the script uses fixed scroll.',
-    unavailable: 'Check your connection, and that dictation is on for this language.',
+    'service-off': 'The speech service refused to start. Check that dictation is turned on.',
+    network: 'The speech service could not be reached. Check your connection.',
+    language: 'This device has no speech recognition for this language.',
+    unavailable: 'Speech recognition did not answer, or this device has none.',
     busy: 'Speech recognition could not use the microphone.',
-    'cannot-share':
+    'android-12-recording':
       'Android 12 and older cannot listen during a recording, so the script uses fixed scroll.',
     'off-while-filming': 'Voice follow is turned off while filming.',
-    'gave-way': 'Using fixed scroll.',
+    'fixed-chosen': 'Using fixed scroll.',
   },
   tryVoice: 'Try voice again',
   silence: 'Nothing has been heard for a while.',

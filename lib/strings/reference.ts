@@ -14,6 +14,8 @@ const english = {
   replace: 'Replace',
   keep: 'Keep the old one',
   saved: 'Reference audio saved',
+  recovered: 'Reference audio that was cut off has been recovered.',
+  lostInCrash: 'A reference recording was cut off and cannot be played. Any earlier one is kept.',
   failed: 'Reference audio could not be recorded. Any earlier recording is kept.',
   needsMicrophone: 'Reference audio needs microphone permission.',
   deleteTitle: 'Delete the reference audio?',

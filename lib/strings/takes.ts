@@ -3,6 +3,7 @@ import { plural, translated } from './translated'
 const english = {
   title: 'Takes',
   take: 'Take',
+  numbered: (number: number) => `Take ${number}`,
   emptyTitle: 'No takes yet',
   emptyMessage: 'Takes that you record stay here until you discard them.',
   recoveredTitle: 'Recovered take',

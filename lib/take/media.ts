@@ -23,10 +23,10 @@ export type ByteSink = {
   close(): void
 }
 
-/** Only `broken` is proof that nothing can be played. */
+/** Only `broken` is proof that nothing can be played. `audioMs` is null without a sound track. */
 export type Probe =
-  | { verdict: 'playable'; durationMs: number; hasAudio: boolean; hasVideo: boolean }
-  | { verdict: 'broken' | 'unchecked' }
+  | { verdict: 'playable'; durationMs: number; audioMs: number | null; hasVideo: boolean }
+  | { verdict: 'broken' | 'unchecked'; cause?: unknown }
 
 const CHUNK_BYTES = 4 * 2 ** 20
 const BOX_HEADER_BYTES = 16
@@ -38,9 +38,11 @@ export async function probe(source: ByteSource): Promise<Probe> {
     const durationMs = Math.round((await input.computeDuration()) * 1000)
     if (durationMs <= 0) return { verdict: 'broken' }
     const [audio, video] = [await input.getPrimaryAudioTrack(), await input.getPrimaryVideoTrack()]
-    return { verdict: 'playable', durationMs, hasAudio: audio !== null, hasVideo: video !== null }
-  } catch {
-    return { verdict: (await lacksIndex(source).catch(() => false)) ? 'broken' : 'unchecked' }
+    const audioMs = audio && Math.round((await audio.computeDuration()) * 1000)
+    return { verdict: 'playable', durationMs, audioMs, hasVideo: video !== null }
+  } catch (cause) {
+    const isBroken = await lacksIndex(source).catch(() => false)
+    return { verdict: isBroken ? 'broken' : 'unchecked', cause }
   } finally {
     input.dispose()
     source.close()
@@ -51,7 +53,7 @@ export async function probe(source: ByteSource): Promise<Probe> {
 export async function remux(
   source: ByteSource,
   sink: ByteSink,
-  onProgress: (share: number) => void
+  onProgress: (fraction: number) => void
 ): Promise<void> {
   const input = inputOf(source)
   const writable = new WritableStream<StreamTargetChunk>({

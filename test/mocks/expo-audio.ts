@@ -4,11 +4,21 @@ import { clip, unfinishedClip } from '../clips'
 import { disk } from './expo-file-system'
 import { permissions } from './permissions'
 
+export const RECORDER_FOLDER = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio'
+
 export const microphone = {
+  recorder: null as Recorder | null,
+  /** What a stop leaves in the file, in place of a whole clip. */
+  result: null as Uint8Array | null,
+  /** A call pauses the recorder, and sends no event. */
+  interrupt() {
+    this.recorder!.isRecording = false
+  },
   allowsRecording: false,
   recordings: 0,
   reset() {
     this.allowsRecording = false
+    this.result = null
   },
 }
 
@@ -27,7 +37,8 @@ export const useAudioPlayer = () =>
 
 export const useAudioPlayerStatus = () => ({ playing: false })
 
-class Recorder {
+export class Recorder {
+  isRecording = false
   uri = ''
   isPrepared = false
   startedAt: number | null = null
@@ -35,21 +46,25 @@ class Recorder {
   async prepareToRecordAsync(options) {
     if (this.isPrepared && Platform.OS === 'android') throw new Error('Already prepared')
     if (options || Platform.OS === 'android')
-      this.uri = `file:///document/Audio/recording-${++microphone.recordings}.m4a`
+      this.uri = `file:///document/${RECORDER_FOLDER}/recording-${++microphone.recordings}.m4a`
     this.isPrepared = true
   }
   record() {
     if (Platform.OS === 'ios' && !microphone.allowsRecording) throw new Error('Recording is off')
     if (!this.isPrepared) return
     this.startedAt = performance.now()
+    this.isRecording = true
+    microphone.recorder = this
     disk.files.set(this.uri, unfinishedClip('m4a'))
   }
   getStatus() {
     return { durationMillis: this.startedAt === null ? 0 : performance.now() - this.startedAt }
   }
   async stop() {
-    if (this.startedAt !== null && disk.freeBytes > 0) disk.files.set(this.uri, clip('m4a'))
+    if (this.startedAt !== null && disk.freeBytes > 0)
+      disk.files.set(this.uri, microphone.result ?? clip('m4a'))
     this.startedAt = null
+    this.isRecording = false
     this.isPrepared = false
   }
 }

@@ -20,8 +20,10 @@ export const camera = {
   overlaps: 0,
   /** While false, stops are ignored and no promise settles. Unmounting still closes the file. */
   answers: true,
+  /** On Android a camera that another app holds never becomes ready, and sends no error. */
+  isBusy: false,
   reset() {
-    Object.assign(this, { playable: 0, overlaps: 0, answers: true })
+    Object.assign(this, { playable: 0, overlaps: 0, answers: true, isBusy: false })
     this.disconnect()
   },
   disconnect() {
@@ -49,7 +51,7 @@ export class CameraView extends Component<any> {
 
   componentDidMount() {
     camera.view = this
-    setTimeout(() => camera.view === this && this.props.onCameraReady(), READY_MS)
+    setTimeout(() => camera.view === this && !camera.isBusy && this.props.onCameraReady(), READY_MS)
   }
   componentWillUnmount() {
     if (camera.view === this) camera.view = null

@@ -1,7 +1,9 @@
 import { Platform } from 'react-native'
 import { probe } from '@/lib/take/media'
+import { changeSettings } from '@/stores/settings'
+import { isKept, takes } from '@/stores/takes'
 import { pass } from '@/test/clock'
-import { launch } from '@/test/launch'
+import { launch, launchCamera, live } from '@/test/launch'
 import { storage } from '@/test/mocks/async-storage'
 import { camera } from '@/test/mocks/expo-camera'
 import { disk } from '@/test/mocks/expo-file-system'
@@ -9,15 +11,14 @@ import { shareSheet } from '@/test/mocks/expo-sharing'
 import { speech } from '@/test/mocks/expo-speech-recognition'
 import { resetPhone, setAppState } from '@/test/mocks/system'
 import { pick, seededRandom } from '@/test/random'
-import { openStudio } from '@/test/studio'
 
 const SCRIPT = { scripts: [{}] }
 const LONGEST_WAIT_MS = 30_000
 
 let app
 
-const record = () => void app.startTake()
-const finish = () => void app.stopTake('finished')
+const record = () => app.record()
+const finish = () => void app.finishRecording()
 
 const FAULTS = {
   background: () => setAppState('background'),
@@ -49,34 +50,35 @@ const FAULTS = {
   },
   'failed remux': () => (disk.failsWrites = true),
   async 'cancelled share'() {
-    const take = app.takes.all().find(app.isKept)
-    if (take) void app.shareTake(take)
+    const take = takes.all().find(isKept)
+    if (take) void app.shareTake(take.id)
     await pass(50)
     shareSheet.close()
   },
-  restart: async () => (app = await openStudio()),
+  restart: async () => (app = await launchCamera()),
 }
 
 /** Each state's phase in the machine, and the way to it from the state before. */
 const STATES: [string, string, () => any][] = [
   ['idle', 'idle', () => {}],
-  ['preparing', 'preparing', record],
+  ['counting down', 'countdown', () => (changeSettings({ countdownSeconds: 3 }), record())],
+  ['preparing', 'preparing', skipCountdown],
   ['recording, before the first frame', 'recording', () => pass(100)],
   ['recording', 'recording', () => pass(2000)],
   ['stopping', 'stopping', finish],
-  ['saving', 'saving', () => until(() => app.phase() === 'saving', 10)],
-  ['review', 'idle', () => until(() => app.phase() === 'idle')],
+  ['saving', 'saving', () => until(() => live().take.phase === 'saving', 10)],
+  ['review', 'idle', () => until(() => live().take.phase === 'idle')],
 ]
 
 describe.each(STATES.map(([name, phase], at) => [name, phase, at] as const))(
   'while %s',
   (_, phase, at) => {
     test.each(Object.keys(FAULTS))('%s loses no file and leaves no state stuck', async (fault) => {
-      app = await openStudio(SCRIPT)
+      app = await launchCamera(SCRIPT)
       await filmCleanTake()
       await reopen()
       for (const [, , step] of STATES.slice(0, at + 1)) await step()
-      expect(app.phase()).toBe(phase)
+      expect(live().take.phase).toBe(phase)
       await FAULTS[fault]()
       await pass(2500, 100)
       await expectSoundEnd()
@@ -92,6 +94,9 @@ test.each([0, 250, 500, 750])('250 random orders of events, from seed %i', async
     'come back': () => setAppState('active'),
     reopen: () => void app.reopenCamera(),
     mend,
+    'countdown on': () => changeSettings({ countdownSeconds: 3 }),
+    'cancel countdown': () => app.cancelCountdown(),
+    'wait out a countdown': () => pass(3000, 500),
   }
   const names = [...Object.keys(events), ...Array(4).fill(['record', 'reopen']).flat()]
   let playable = 0
@@ -99,7 +104,7 @@ test.each([0, 250, 500, 750])('250 random orders of events, from seed %i', async
     const random = seededRandom(seed)
     const order = ['record', ...Array.from({ length: 7 }, () => pick(names, random))]
     resetPhone()
-    app = await openStudio(SCRIPT)
+    app = await launchCamera({ ...SCRIPT, settings: { countdownSeconds: seed % 5 ? 0 : 3 } })
     for (const name of order) {
       await events[name]()
       await pass(pick([0, 50, 200, 500, 1200], random), 100)
@@ -116,23 +121,23 @@ test.each([0, 250, 500, 750])('250 random orders of events, from seed %i', async
 /** The take ends, the same run of the app films another, and the next launch lists every file. */
 async function expectSoundEnd() {
   finish()
-  await until(() => app.phase() === 'idle' && !camera.run)
+  await until(() => live().take.phase === 'idle' && !camera.run)
   mend()
   setAppState('active')
   await reopen()
   await filmCleanTake()
   app.leaveCamera()
-  await until(() => speech.phase === 'off' && !app.useConversion.getState().takeId)
-  expect(app.useMicrophone.getState()).toMatchObject({ recording: null, holds: [] })
-  expect(app.useReading.getState().state).not.toBe('running')
+  await until(() => speech.phase === 'off' && !live().conversion)
+  expect([live().recording, live().countdown, app.meter.isOn]).toEqual([null, null, false])
+  expect(live().reading.state).not.toBe('running')
   expect(camera.overlaps).toBe(0)
 
   await launch()
-  const takes = storage.all('take')
-  expect(takes).toHaveLength(camera.playable)
+  const stored = storage.all('take')
+  expect(stored).toHaveLength(camera.playable)
   expect(disk.namesIn('cache/Camera')).toEqual([])
-  expect(disk.namesIn('document/Takes').sort()).toEqual(takes.map((take) => take.fileName).sort())
-  for (const { fileName } of takes) {
+  expect(disk.namesIn('document/Takes').sort()).toEqual(stored.map((take) => take.fileName).sort())
+  for (const { fileName } of stored) {
     const bytes = disk.files.get(`file:///document/Takes/${fileName}`)!
     const source = { size: bytes.length, read: (from, to) => bytes.slice(from, to), close() {} }
     expect((await probe(source)).verdict).toBe('playable')
@@ -143,19 +148,28 @@ async function filmCleanTake() {
   record()
   await until(() => camera.run?.hasFrames)
   finish()
-  await until(() => app.phase() === 'idle')
-  expect(app.takes.find(app.useFilming.getState().review?.takeId)).toMatchObject({
+  await until(() => live().take.phase === 'idle')
+  expect(takes.find(live().reviewedTakeId)).toMatchObject({
     state: 'ready',
     fileName: expect.stringMatching(/\.mp4$/),
   })
 }
 
 async function reopen() {
-  app.closeReview()
-  await until(() => app.useCamera.getState().handle)
+  void app.openCamera()
+  await until(() => live().camera === 'ready')
+}
+
+async function skipCountdown() {
+  app.cancelCountdown()
+  await pass(500)
+  changeSettings({ countdownSeconds: 0 })
+  record()
+  await pass()
 }
 
 function mend() {
+  changeSettings({ countdownSeconds: 0 })
   disk.mend()
   camera.answers = true
   speech.refuse = () => null
@@ -164,7 +178,8 @@ function mend() {
 
 async function until(isDone, stepMs = 250) {
   for (let waited = 0; !isDone(); waited += stepMs) {
-    if (waited > LONGEST_WAIT_MS) throw new Error(`Stuck in ${app.phase()}, waiting for ${isDone}`)
+    if (waited > LONGEST_WAIT_MS)
+      throw new Error(`Stuck in ${live().take.phase}, waiting for ${isDone}`)
     await pass(stepMs, stepMs)
   }
 }

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native'
 import { clip, CLIP_MS } from '@/test/clips'
 import { pass } from '@/test/clock'
-import { launch } from '@/test/launch'
+import { launch, launchCamera, live } from '@/test/launch'
 import { storage } from '@/test/mocks/async-storage'
 import { camera } from '@/test/mocks/expo-camera'
 import { disk } from '@/test/mocks/expo-file-system'
@@ -9,38 +9,39 @@ import { shareSheet } from '@/test/mocks/expo-sharing'
 import { speech } from '@/test/mocks/expo-speech-recognition'
 import { setAndroidVersion, setAppState } from '@/test/mocks/system'
 import { DATE } from '@/test/records'
-import { openStudio } from '@/test/studio'
 import { createFixtureCamera } from '@/device/camera/stand-in'
+import { files } from '@/device/files/files'
+import { takes } from '@/stores/takes'
 
 const isIos = Platform.OS === 'ios'
 
 let app
 
 const takeFiles = () => disk.namesIn('document/Takes')
-const stop = () => app.useCamera.getState().stop
-const reading = () => app.useReading.getState()
+const stop = () => live().cameraStop
+const reading = () => live().reading
 
 async function film(ms = 1500, settings = {}) {
-  app = await openStudio({ scripts: [{}], settings })
-  void app.startTake()
+  app = await launchCamera({ scripts: [{}], settings })
+  app.record()
   await pass(ms)
 }
 
 async function finish() {
-  void app.stopTake('finished')
+  void app.finishRecording()
   await pass(2000)
 }
 
 test('a take is an MP4 under a readable name, with cues timed from its first frame', async () => {
   await film(1400)
-  app.pauseReading()
+  app.pause()
   speech.result('早晨各位', true)
   await pass(900)
-  expect([app.phase(), reading().cursor]).toEqual(['recording', 0])
+  expect([live().take.phase, reading().cursor]).toEqual(['recording', 0])
   await finish()
   const [take] = storage.all('take')
   expect(take).toMatchObject({ state: 'ready', durationMs: CLIP_MS, hasAudio: true })
-  expect(takeFiles()).toEqual([expect.stringMatching(/^Lesson 1 [\d-]{10} [\d.]{8}\.mp4$/)])
+  expect(takeFiles()).toEqual([expect.stringMatching(/^Lesson 1 [\d-]{10} [\d.]{8} Take 1\.mp4$/)])
   expect(storage.all('draft')).toMatchObject([
     { id: take.id, cues: [{ text: '早晨各位', startMs: 100, endMs: 1100 }] },
   ])
@@ -62,7 +63,7 @@ test('Control Centre pauses the reading but not the video', async () => {
   await film()
   setAppState('inactive')
   await pass(3000)
-  expect([app.phase(), reading().state]).toEqual(['recording', 'paused'])
+  expect([live().take.phase, reading().state]).toEqual(['recording', 'paused'])
 })
 
 test('a broken file is discarded with a message', async () => {
@@ -77,7 +78,7 @@ test('a camera that never answers is closed, and its file is kept', async () => 
   camera.answers = false
   await finish()
   await pass(11_000)
-  expect([app.phase(), stop(), takeFiles().length]).toEqual(['idle', 'segment-saved', 1])
+  expect([live().take.phase, stop(), takeFiles().length]).toEqual(['idle', 'segment-saved', 1])
 })
 
 test('low space stops a take with “Storage full”, keeps it, and refuses the next', async () => {
@@ -87,14 +88,15 @@ test('low space stops a take with “Storage full”, keeps it, and refuses the 
   expect([stop(), app.toasts, takeFiles().length]).toEqual(['storage-full', ['Storage full'], 1])
   await app.reopenCamera()
   await pass(200)
-  await app.startTake()
+  app.record()
+  await pass(100)
   expect([app.toasts.length, camera.run]).toEqual([2, null])
 })
 
 test('only Android 12 and older switch to fixed scroll, before the camera records', async () => {
   if (!isIos) setAndroidVersion(31)
-  app = await openStudio({ scripts: [{}] })
-  await app.startReading()
+  app = await launchCamera({ scripts: [{}] })
+  await app.start()
   await pass(500)
   let atStart
   const recordAsync = camera.view!.recordAsync.bind(camera.view)
@@ -102,36 +104,38 @@ test('only Android 12 and older switch to fixed scroll, before the camera record
     atStart = [reading().mode, reading().obstacle, speech.phase]
     return recordAsync()
   }
-  void app.startTake()
+  app.record()
   await pass(1500)
-  expect(atStart).toEqual(isIos ? ['voice', null, 'listening'] : ['fixed', 'cannot-share', 'off'])
+  expect(atStart).toEqual(
+    isIos ? ['voice', null, 'listening'] : ['fixed', 'android-12-recording', 'off']
+  )
   await finish()
   expect(reading().mode).toBe('voice')
 })
 
 test('voice follow can be turned off while filming', async () => {
   await film(1500, { followWhileFilming: false })
-  expect([app.phase(), reading().mode, speech.starts]).toEqual(['recording', 'fixed', []])
+  expect([live().take.phase, reading().mode, speech.starts]).toEqual(['recording', 'fixed', []])
 })
 
 test('a busy recogniser gives fixed scroll while the video goes on', async () => {
   speech.refuse = () => 'busy'
   await film(4000)
-  expect([app.phase(), reading().mode]).toEqual(['recording', 'fixed'])
+  expect([live().take.phase, reading().mode]).toEqual(['recording', 'fixed'])
   expect(app.toasts).toEqual(['Voice follow unavailable — using fixed scroll'])
 })
 
-test('a deaf recogniser is restarted once, and then fixed scroll is offered', async () => {
+test('silence never restarts the recogniser in a take, and fixed scroll is offered', async () => {
   await film(40_000)
-  expect([speech.starts.length, app.useVoice.getState().isSilent]).toEqual([2, true])
-  expect([app.phase(), reading().mode]).toEqual(['recording', 'voice'])
+  expect([speech.starts.length, live().isSilent]).toEqual([1, true])
+  expect([live().take.phase, reading().mode]).toEqual(['recording', 'voice'])
 })
 
 test('after a failed remux the original is shared under its true name', async () => {
   await film()
   disk.failsWrites = true
   await finish()
-  void app.shareTake(app.takes.all()[0])
+  void app.shareTake(takes.all()[0].id)
   await pass(200)
   const [name, ...others] = takeFiles()
   expect([name.slice(-4), others]).toEqual([isIos ? '.mov' : '.mp4', []])
@@ -144,7 +148,7 @@ test('unavailable sharing shows an error and keeps the take', async () => {
   await film()
   await finish()
   shareSheet.isAvailable = false
-  await app.shareTake(app.takes.all()[0])
+  await app.shareTake(takes.all()[0].id)
   expect(app.toasts).toEqual(['Sharing is unavailable. The file is still on this device.'])
   expect(takeFiles()).toHaveLength(1)
 })
@@ -195,10 +199,8 @@ test.each([
 ])('the stand-in camera, with storageError %s', async (storageError, state, toasts) => {
   app = await launch({ scripts: [{}] })
   await app.openCamera()
-  app.onCameraReady(createFixtureCamera(clip('mp4'), { storageError }))
-  void app.startTake()
-  await pass()
-  if (storageError) disk.freeBytes = 2 ** 20
+  app.onPreviewReady(createFixtureCamera(files, clip('mp4'), { storageError }))
+  app.record()
   await pass(1500)
   await finish()
   expect(storage.all('take')).toMatchObject([{ state, durationMs: CLIP_MS }])

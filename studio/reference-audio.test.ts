@@ -1,31 +1,31 @@
-import { createFakeRecorder } from '@/device/audio/stand-in'
+import { audioFile, shareStoredFile, useNotices, useReferenceAudio } from '@/stores'
 import { clip, CLIP_MS, unfinishedClip } from '@/test/clips'
 import { pass } from '@/test/clock'
-import { launch } from '@/test/launch'
+import { launch, live } from '@/test/launch'
 import { storage } from '@/test/mocks/async-storage'
+import { microphone } from '@/test/mocks/expo-audio'
 import { disk } from '@/test/mocks/expo-file-system'
 import { shareSheet } from '@/test/mocks/expo-sharing'
 import { setAppState } from '@/test/mocks/system'
-
-const MADE = 'file:///cache/made.m4a'
 
 let app
 let old
 
 const audioFiles = () => disk.namesIn('document/Reference')
-const storedNames = () => storage.all('reference-audio').map(({ fileName }) => fileName)
-const recording = () => app.useMicrophone.getState().recording
+const storedNames = () =>
+  storage.all('reference-audio').flatMap(({ parts }) => parts.map(({ fileName }) => fileName))
+const recording = () => live().recording
 
 async function start({ confirm = true, bytes = clip('m4a') } = {}) {
-  disk.files.set(MADE, bytes)
-  void app.startReferenceAudio()
+  microphone.result = bytes
+  void app.start()
   await pass()
-  app.useNotices.getState().question?.answer(confirm)
+  useNotices.getState().question?.answer(confirm)
   await pass(1000)
 }
 
 async function stop() {
-  void app.stopReferenceAudio()
+  app.finish()
   await pass(500)
 }
 
@@ -34,8 +34,7 @@ function expectOldIsKept() {
 }
 
 beforeEach(async () => {
-  app = await launch({ scripts: [{}] })
-  app.attachAudioRecorder(createFakeRecorder(MADE))
+  app = await launch({ scripts: [{}], settings: { recordReferenceAudio: true } })
   await start()
   await stop()
   old = audioFiles()[0]
@@ -47,7 +46,7 @@ test('the old recording goes only after a confirmation and a check of the new on
   await stop()
   expect(audioFiles()).toEqual(storedNames())
   expect(audioFiles()).not.toContain(old)
-  expect(storage.all('reference-audio')).toMatchObject([{ durationMs: CLIP_MS }])
+  expect(storage.all('reference-audio')).toMatchObject([{ parts: [{ durationMs: CLIP_MS }] }])
 })
 
 test('declining records nothing', async () => {
@@ -87,7 +86,7 @@ test('the background ends the recording and saves it', async () => {
 
 test('unavailable sharing shows an error and keeps the file', async () => {
   shareSheet.isAvailable = false
-  await app.shareReferenceAudio(app.useReferenceAudio.getState().saved)
+  await shareStoredFile(audioFile(useReferenceAudio.getState().saved!.parts[0]))
   expectOldIsKept()
   expect(app.toasts.at(-1)).toContain('Sharing is unavailable')
 })

@@ -1,7 +1,7 @@
 import { Platform } from 'react-native'
+import { drafts, useStudio } from '@/stores'
 import { pass } from '@/test/clock'
-import { launch } from '@/test/launch'
-import { storage } from '@/test/mocks/async-storage'
+import { launch, live } from '@/test/launch'
 import { speech } from '@/test/mocks/expo-speech-recognition'
 import { permissions } from '@/test/mocks/permissions'
 import { setAppState } from '@/test/mocks/system'
@@ -14,7 +14,7 @@ const wordsOf = (text) => text.replace(/[，。\s]/g, '')
 
 async function startReading(script = {}) {
   const app = await launch({ scripts: [script] })
-  await app.startReading()
+  await app.start()
   await pass(100)
   return app
 }
@@ -23,7 +23,7 @@ test.each(SHAPES)('an hour of %s results loses and repeats no word', async (shap
   const body = chineseText(14_000)
   const app = await startReading({ body })
   const modes = new Set()
-  app.useReading.subscribe(({ mode }) => modes.add(mode))
+  const unsubscribe = useStudio.subscribe(({ reading }) => modes.add(reading.mode))
 
   const sentences = body.split('。').map(wordsOf)
   const startedAt = performance.now()
@@ -56,11 +56,13 @@ test.each(SHAPES)('an hour of %s results loses and repeats no word', async (shap
       await pass(silences * 500, 250)
     }
   }
-  const { cursor } = app.useReading.getState()
-  app.withSession((session) => session.finish())
+  const { cursor } = live().reading
+  app.finish()
   await pass(500)
 
-  const [{ cues }] = storage.all('draft')
+  unsubscribe()
+  await drafts.load()
+  const [{ cues }] = drafts.all()
   expect(wordsOf(cues.map(({ text }) => text).join(''))).toBe(said)
   expect(wordsOf(body.slice(0, cursor))).toBe(said)
   expect(limits).toBeGreaterThanOrEqual(59)
@@ -74,14 +76,14 @@ test('offline, it scrolls on from the same place, and one tap tries voice again'
   speech.fail('network')
   await pass(1650)
   expect(app.toasts).toEqual(['Voice follow unavailable — using fixed scroll'])
-  expect(app.useReading.getState()).toMatchObject({ mode: 'fixed', state: 'running', cursor: 4 })
+  expect(live().reading).toMatchObject({ mode: 'fixed', state: 'running', cursor: 4 })
   await pass(1000)
-  expect(app.useReading.getState().cursor).toBe(7)
+  expect(live().reading.cursor).toBe(7)
 
   speech.refuse = () => null
   app.tryVoiceAgain()
   await pass(2500)
-  expect([app.useReading.getState().mode, speech.phase]).toEqual(['voice', 'listening'])
+  expect([live().reading.mode, speech.phase]).toEqual(['voice', 'listening'])
 })
 
 test('a withdrawn permission gives fixed scroll until it is granted again', async () => {
@@ -89,10 +91,10 @@ test('a withdrawn permission gives fixed scroll until it is granted again', asyn
   permissions.status.microphone = 'denied'
   speech.fail('not-allowed')
   await pass(100)
-  expect(app.useReading.getState()).toMatchObject({ mode: 'fixed', obstacle: 'denied' })
+  expect(live().reading).toMatchObject({ mode: 'fixed', obstacle: 'denied' })
   setAppState('background')
   permissions.status.microphone = 'granted'
   setAppState('active')
   await pass(100)
-  expect(app.useReading.getState()).toMatchObject({ mode: 'voice', state: 'paused' })
+  expect(live().reading).toMatchObject({ mode: 'voice', state: 'paused' })
 })

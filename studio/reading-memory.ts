@@ -1,0 +1,30 @@
+import type { StudioParts } from './parts'
+import { PaceMeter } from '@/lib/reading/pace'
+import { positionAt, sentenceAround, type ParsedScript } from '@/lib/script/parse'
+import type { Reading } from '@/stores/studio'
+
+/** What outlives a reading: the sentence at which it stopped, and the reader's pace. */
+export class ReadingMemory {
+  private readonly meter = new PaceMeter()
+
+  constructor(private readonly parts: StudioParts) {}
+
+  sentenceOf(scriptId: string, script: ParsedScript): number {
+    return sentenceAround(script, this.parts.stores.progressOf(scriptId).offset)
+  }
+
+  note({ script, scriptId, isDemo, state, mode, locale, view, brightSentence }: Reading): void {
+    if (!script || !scriptId || isDemo) return
+    const { stores, now } = this.parts
+    const isAtStart = state === 'finished' || brightSentence === 0
+    const offset = isAtStart ? 0 : script.sentences[brightSentence].start
+    if (offset !== stores.progressOf(scriptId).offset) stores.changeProgress(scriptId, { offset })
+
+    if (state === 'running' && mode !== 'fixed') {
+      return this.meter.heardAt(script, positionAt(script, view), now())
+    }
+    const { pace } = stores.useSettings.getState()
+    const measured = this.meter.take(pace[locale])
+    if (measured) stores.changeSettings({ pace: { ...pace, [locale]: measured } })
+  }
+}
