@@ -73,8 +73,10 @@ function readingActions({ stores }: StudioParts, crew: Crew) {
       stores.changeSettings({ recordReferenceAudio: isOn })
       void (isOn ? prompter.joinReference() : reference.stop())
     },
+    /** It also mends the drafts of the reading that it came from. */
     acceptSuggestion(suggestion: Suggestion): void {
-      stores.saveTerm({ kind: 'correction', ...suggestion })
+      if (stores.saveTerm({ kind: 'correction', ...suggestion })) return
+      stores.mendDrafts(suggestion, crew.cues.draftIds, reading.view.locale)
     },
     dismissSuggestions: (): void => stores.showStudio({ suggestions: [] }),
     startDemo(): void {
