@@ -30,7 +30,7 @@ const ROLE =
 const NAME = /^\p{Lu}[\p{L}.'’]*(?: (?:&|\d+|\p{Lu}[\p{L}.'’]*)){0,2}$|^\p{Script=Han}{2,4}$/u
 /** Words that lead into what follows a colon, and are said. */
 const LEAD_IN =
-  /^(?:remember|note|tip|warning|important|first|second|third|next|finally|step|question|answer|example|result|rule|reason|bonus|update|the|my|our)\b|^(?:第|記|注意|留意|首先|其次|最後|另外|例如|譬如|比如|包括|總|重|提|答案|問題|原因|結|步驟|材料|做法|[優缺地]點|地址|時間|日期|價|[我你佢他她])|[話說道問答講曰是係有下示]$/i
+  /^(?:remember|note|tip|warning|important|first|second|third|next|finally|step|question|answer|example|result|rule|reason|bonus|update|the|my|our)\b|^(?:第|記|注意|留意|首先|其次|最後|另外|例如|譬如|比如|包括|總|重|提|答案|問題|原因|結|步驟|材料|做法|[優缺地]點|地址|時間|日期|價|[我你佢他她])|[話說道問答講曰是係有下示呢啦喇呀啊嘅]$/i
 
 /** Text that no sentence ends inside: square-bracket directions and addresses. */
 export function findUnbroken(shown: string): Span[] {
