@@ -48,7 +48,7 @@ export function CameraOverlay(): ReactElement {
       <StatusBar style="light" hidden={isHidden} />
       <View testID="script-panel" style={panel}>
         <View style={[styles.shade, { opacity }]} />
-        <LiveScript readingShare={isWide ? 0.45 : 0} />
+        <LiveScript readingFraction={isWide ? 0.45 : 0} />
       </View>
       <View
         style={[styles.controls, margins, isWide ? styles.beside : styles.below]}

@@ -21,7 +21,7 @@ import { CONTENT_WIDTH, SPACE, STAGE } from '@/lib/theme'
 import { useReading, useStudio } from '@/stores/studio'
 import { studio } from '@/studio'
 
-const READING_SHARE = 0.22
+const READING_FRACTION = 0.22
 
 export function PrompterScreen(): ReactElement | null {
   const isFocused = useIsFocused()
@@ -66,7 +66,7 @@ function Stage(): ReactElement {
       <StatusBar style="light" />
       <SafeAreaView edges={edges} style={[styles.stage, isWide && styles.wide]}>
         {!isWide && header}
-        <LiveScript readingShare={READING_SHARE} />
+        <LiveScript readingFraction={READING_FRACTION} />
         <View style={isWide ? styles.side : styles.bottom}>
           {isWide && header}
           <ScrollView

@@ -31,7 +31,7 @@ const SPARE_ON_LEFT = { left: 0, centre: 0.5, right: 1 }
 export function geometryOf(
   view: { width: number; height: number },
   settings: Pick<Settings, 'fontSize' | 'lineSpacing' | 'mirror' | 'textWidth'>,
-  readingShare: number,
+  readingFraction: number,
   side: Side
 ): Geometry {
   const { height } = view
@@ -42,7 +42,7 @@ export function geometryOf(
   const lineHeight = Math.round(fontSize * lineSpacing)
   const rows = Math.max(2, Math.floor(height / lineHeight))
   const spare = height - rows * lineHeight
-  const wantedAbove = Math.max(ROWS_ABOVE, Math.round(rows * readingShare - 0.5))
+  const wantedAbove = Math.max(ROWS_ABOVE, Math.round(rows * readingFraction - 0.5))
   const width = textWidth + 2 * GUTTER
   return {
     left: (view.width - width) * SPARE_ON_LEFT[side],

@@ -11,7 +11,7 @@ import { useSettings } from '@/stores/settings'
 
 export type Placing = {
   /** How far down the view the reading line lies at least, from 0 to a half. */
-  readingShare?: number
+  readingFraction?: number
   side?: Side
 }
 
@@ -25,7 +25,7 @@ type Props = Placing & {
 export function ScriptView({
   script,
   reading,
-  readingShare = 0,
+  readingFraction = 0,
   side = 'centre',
   onTapSentence,
 }: Props): ReactElement {
@@ -49,8 +49,8 @@ export function ScriptView({
     }))
   )
   const geometry = useMemo(
-    () => geometryOf({ width, height }, settings, readingShare, side),
-    [width, height, settings, readingShare, side]
+    () => geometryOf({ width, height }, settings, readingFraction, side),
+    [width, height, settings, readingFraction, side]
   )
   const { emsPerLine } = geometry
   const layout = useMemo(() => new LineLayout(script.shown, emsPerLine), [script, emsPerLine])

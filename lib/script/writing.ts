@@ -4,22 +4,22 @@ import type { Locale } from '@/lib/model'
 export type Writing = 'chinese' | 'english'
 
 /** Chinese scripts borrow English words freely; English ones borrow little Chinese. */
-const CHINESE_SHARE = 0.5
-const ENGLISH_SHARE = 0.9
+const CHINESE_FRACTION = 0.5
+const ENGLISH_FRACTION = 0.9
 /** A shorter script, such as a brand's name, says too little. */
 const LEAST_TOKENS = 4
 const CANTONESE_ONLY = '嘅咗喺哋唔冇佢啲嚟嗰咁嘢睇乜諗攞'
-const CANTONESE_SHARE = 0.03
+const CANTONESE_FRACTION = 0.03
 
-type Shares = { han: number; english: number; cantonese: number }
+type Fractions = { han: number; english: number; cantonese: number }
 
-const measured = new WeakMap<ParsedScript, Shares>()
+const measured = new WeakMap<ParsedScript, Fractions>()
 
 /** What the spoken text is plainly written in, or null when it is mixed, short or neither. */
 export function writingOf(script: ParsedScript): Writing | null {
-  const { han, english } = sharesOf(script)
-  if (han >= CHINESE_SHARE) return 'chinese'
-  return english >= ENGLISH_SHARE ? 'english' : null
+  const { han, english } = fractionsOf(script)
+  if (han >= CHINESE_FRACTION) return 'chinese'
+  return english >= ENGLISH_FRACTION ? 'english' : null
 }
 
 /**
@@ -33,17 +33,17 @@ export function fittingLocale(
 ): Locale {
   const writing = writingOf(script)
   if (writing !== 'chinese') return writing === 'english' ? 'en-US' : current
-  if (sharesOf(script).cantonese >= CANTONESE_SHARE) return 'zh-HK'
+  if (fractionsOf(script).cantonese >= CANTONESE_FRACTION) return 'zh-HK'
   return current === 'en-US' ? chinese : current
 }
 
-function sharesOf(script: ParsedScript): Shares {
-  let shares = measured.get(script)
-  if (!shares) measured.set(script, (shares = measure(script)))
-  return shares
+function fractionsOf(script: ParsedScript): Fractions {
+  let fractions = measured.get(script)
+  if (!fractions) measured.set(script, (fractions = measure(script)))
+  return fractions
 }
 
-function measure(script: ParsedScript): Shares {
+function measure(script: ParsedScript): Fractions {
   let [all, han, english, cantonese] = [0, 0, 0, 0]
   script.tokens.forEach(({ key, isWord }, at) => {
     if (key <= '9' || isOptional(script, at)) return
