@@ -1,6 +1,6 @@
 import { Aligner } from './aligner'
 import type { Alignment } from './alignment'
-import { oddsAtOrPast, type Link } from './chains'
+import { oddsAtOrPast, originAt, type Link } from './chains'
 import { Coverage } from './coverage'
 import { Mishearings, type Suggestion } from './mishearings'
 import { WINDOW_AHEAD } from './scope'
@@ -76,11 +76,11 @@ export class Follower {
     return { ...aligner.trace(heardFrom), command: null }
   }
 
-  /** Aligns a late revision in place of the last closed utterance. It moves nothing. */
-  revise(text: string, cursor: number, heardFrom = 0): Alignment {
-    const aligner = (this.closed ??= new Aligner(this.index))
-    aligner.align(text, this.termHelp.corrections, cursor)
-    return { ...aligner.trace(heardFrom), command: null }
+  /** Aligns any text as if it were read from this position. It moves nothing. */
+  alignFrom(position: number, text: string): Alignment {
+    const aligner = new Aligner(this.index, [originAt(position, 0)])
+    aligner.align(text, this.termHelp.corrections, position)
+    return { ...aligner.trace(0), command: null }
   }
 
   /** Ends the utterance, and returns it with the corrections applied. */
@@ -92,7 +92,7 @@ export class Follower {
     this.aligner = this.aligner.next()
     this.isOpen = false
     this.asWritten = new Set()
-    forgetOldLinks(this.best)
+    forgetOldLinks(this.best, this.closed)
     return wording
   }
 
@@ -155,8 +155,9 @@ export class Follower {
 }
 
 /** Cuts the chain, so that an hour of reading holds no more memory than a minute. */
-function forgetOldLinks(last: Link | null): void {
+function forgetOldLinks(last: Link | null, closed: Aligner): void {
   let link = last
+  while (link && closed.endOf(link) > 0) link = link.previous
   for (let kept = 0; link && kept < KEPT_LINKS; kept++) link = link.previous
   if (link) link.previous = null
 }

@@ -2,6 +2,7 @@ import * as fc from 'fast-check'
 import { findSentenceAgain } from './carry-over'
 import { ReadingSession } from './session'
 import { parseScript } from '@/lib/script/parse'
+import { chineseText } from '@/test/random'
 import { LESSON } from '@/test/records'
 
 function read(body = LESSON, overrides = {}) {
@@ -60,8 +61,14 @@ test('an utterance is aligned across a Back, after the end, and again when it is
   session.finish()
   session.final('呢度')
   expect(starts(session.alignment(-1)).flat()).toEqual([-1, 3, 0, 4, 1, 5])
-  expect(session.revise('呢度多謝').matches.at(-1)).toMatchObject({ heardTo: 4, to: 8 })
+  expect(session.alignFrom(4, '呢度多謝').matches.at(-1)).toMatchObject({ heardTo: 4, to: 8 })
   expect(readSoFar()).toBe('今日講到')
+})
+
+test('a long utterance is aligned whole after it has closed', () => {
+  const { session } = read(chineseText(300, { punctuation: false, lineBreaks: false }))
+  session.final(session.script.body.slice(0, 200))
+  expect(session.alignment().matches).toHaveLength(200)
 })
 
 test('Reread reopens a finished reading', () => {

@@ -6,7 +6,7 @@ import type { Suggestion } from '@/lib/follow/mishearings'
 import type { ScriptIndex } from '@/lib/follow/script-index'
 import type { TermHelp } from '@/lib/follow/term-help'
 import type { FollowMode, Locale, TermInput } from '@/lib/model'
-import { positionAt, type ParsedScript } from '@/lib/script/parse'
+import type { ParsedScript } from '@/lib/script/parse'
 
 export type ReadingState = 'idle' | 'running' | 'paused' | 'finished'
 
@@ -88,9 +88,9 @@ export class ReadingSession {
     return this.place.follower.alignment(heardFrom)
   }
 
-  /** Aligns a late revision in place of the last closed utterance. It moves nothing. */
-  revise(text: string, heardFrom = 0): Alignment {
-    return this.place.follower.revise(text, positionAt(this.script, this.place.cursor), heardFrom)
+  /** Aligns any text as if it were read from this position. It moves nothing. */
+  alignFrom(position: number, text: string): Alignment {
+    return this.place.follower.alignFrom(position, text)
   }
 
   snapshot(): Required<ReadingSnapshot> {
