@@ -1,5 +1,4 @@
 import { Platform } from 'react-native'
-import { probe } from '@/lib/take/media'
 import { changeSettings } from '@/stores/settings'
 import { isKept, takes } from '@/stores/takes'
 import { pass } from '@/test/clock'
@@ -11,6 +10,7 @@ import { shareSheet } from '@/test/mocks/expo-sharing'
 import { speech } from '@/test/mocks/expo-speech-recognition'
 import { resetPhone, setAppState } from '@/test/mocks/system'
 import { pick, seededRandom } from '@/test/random'
+import { rememberedMedia } from '@/test/remembered-media'
 
 const SCRIPT = { scripts: [{}] }
 const LONGEST_WAIT_MS = 30_000
@@ -140,7 +140,7 @@ async function expectSoundEnd() {
   for (const { fileName } of stored) {
     const bytes = disk.files.get(`file:///document/Takes/${fileName}`)!
     const source = { size: bytes.length, read: (from, to) => bytes.slice(from, to), close() {} }
-    expect((await probe(source)).verdict).toBe('playable')
+    expect((await rememberedMedia.probe(source)).verdict).toBe('playable')
   }
 }
 

@@ -1,4 +1,3 @@
-import { shallow } from 'zustand/shallow'
 import type { CueLog } from './cue-log'
 import type { Listener, Microphone } from './microphone'
 import type { StudioParts } from './parts'
@@ -167,7 +166,9 @@ export class Reading {
     const before = this.view
     const view = { ...before, ...change, ...(this.session?.snapshot() ?? IDLE_SNAPSHOT) }
     view.wasInterrupted &&= view.state === 'paused'
-    const isSame = shallow(view, before)
+    const isSame = (Object.keys(view) as (keyof ReadingView)[]).every(
+      (key) => view[key] === before[key]
+    )
     if (!isSame) this.view = view
     if (!isSame || 'heard' in also) this.parts.stores.showStudio({ reading: this.view, ...also })
 

@@ -50,6 +50,8 @@ export class ReferenceRecorder {
       stores.showError(isAllowed ? strings.errors.storageFull : strings.reference.needsMicrophone)
       return nothing
     }
+    // A browser that goes offline meanwhile must still be able to check the file.
+    void this.crew.queue('media', this.parts.loadMedia)
     const isContinuation = this.isContinuation()
     if (!isContinuation && !(await this.mayReplace())) return nothing
     return () =>
@@ -67,8 +69,10 @@ export class ReferenceRecorder {
   private isContinuation(): boolean {
     const { saved } = this.crew.audioFiles
     const { scriptId, state, brightSentence } = this.crew.reading.view
-    const isUnderWay = state === 'idle' ? brightSentence > 0 : state !== 'finished'
-    return saved?.isFinished === false && saved.scriptId === scriptId && isUnderWay
+    if (!saved || saved.scriptId !== scriptId || state === 'finished') return false
+    // A reading that Back or Reread has reopened after Finish adds to its own recording too.
+    if (state !== 'idle' && this.crew.cues.draftIds.includes(saved.parts.at(-1)!.id)) return true
+    return !saved.isFinished && (state !== 'idle' || brightSentence > 0)
   }
 
   private async mayReplace(): Promise<boolean> {

@@ -87,7 +87,7 @@ test('offline, it scrolls on from the same place, and one tap tries voice again'
 })
 
 test('a withdrawn permission gives fixed scroll until it is granted again', async () => {
-  const app = await startReading()
+  await startReading()
   permissions.status.microphone = 'denied'
   speech.fail('not-allowed')
   await pass(100)

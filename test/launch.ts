@@ -6,6 +6,7 @@ import { CameraView } from './mocks/expo-camera'
 import { shareSheet } from './mocks/expo-sharing'
 import { killApp } from './mocks/system'
 import { storedRecords } from './records'
+import { rememberedMedia } from './remembered-media'
 import { handleOf as recorderHandleOf } from '@/device/audio/recorder-handle'
 import { handleOf as cameraHandleOf } from '@/device/camera/view-handle'
 import { useNotices, usePermissions, useStudio } from '@/stores'
@@ -17,7 +18,7 @@ let connections: (() => void)[] = []
 export const live = () => useStudio.getState()
 
 /** Ends any running app and makes a new studio, on the phone's adapters over the mocks. */
-export async function launch(data?, parts = {}) {
+export async function launch(data?) {
   shareSheet.close()
   await pass()
   killApp()
@@ -34,7 +35,13 @@ export async function launch(data?, parts = {}) {
       worksWhileRecording: false,
     }
   }
-  const studio = createStudio({ ...DEVICE_PARTS, createLevelMeter, ...parts })
+  let listener
+  const createRecognizer = (...args: [any, any, any]) => {
+    listener = args[0]
+    return DEVICE_PARTS.createRecognizer(...args)
+  }
+  const loadMedia = async () => rememberedMedia
+  const studio = createStudio({ ...DEVICE_PARTS, createLevelMeter, createRecognizer, loadMedia })
   const toasts: string[] = []
   connections = [
     studio.disconnect,
@@ -45,12 +52,12 @@ export async function launch(data?, parts = {}) {
   studio.onAudioRecorderReady(recorderHandleOf(new Recorder() as any))
   await studio.launch()
   AppState.addEventListener('change', studio.onAppState)
-  return { ...studio, toasts, meter }
+  return { ...studio, toasts, meter, sendLevel: (db) => listener({ type: 'level', db }) }
 }
 
 /** Also opens the camera. The mock's view is there whenever the studio asks for a preview. */
-export async function launchCamera(data?, parts?) {
-  const app = await launch(data, parts)
+export async function launchCamera(data?) {
+  const app = await launch(data)
   let view
 
   function mount() {
