@@ -21,6 +21,8 @@ export type Frame = {
 
 /** A recogniser's results come about this many beats after the voice. */
 const DELAY_BEATS = 3
+/** Over half a minute's speech. Text with no full stops is not said again from its start. */
+const LONGEST_RETAKE = 120
 
 export function frameOf(
   script: ParsedScript,
@@ -51,7 +53,7 @@ export function frameOf(
   const line = lineOf(next)
   const sentence = sentences[sentenceAt[next]]
   const first = skipOptional(script, sentence?.from ?? 0)
-  if (isStalled && first < next) {
+  if (isStalled && first < next && spokenLength(script, first, next) <= LONGEST_RETAKE) {
     const start = lineOf(first)
     // With two rows, the start needs both.
     const pinned = rows > 2 ? unlessFitting(start, line) : null

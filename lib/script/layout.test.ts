@@ -124,6 +124,12 @@ describe('framing', () => {
     )
   })
 
+  test('a stall deep in text with no full stops moves nothing', () => {
+    expect(screen(`${'字'.repeat(200)}|甲乙丙丁戊己`, { isStalled: true })).toBe(
+      '字字字字/甲乙丙丁/戊己'
+    )
+  })
+
   test('the next spoken line shows past a direction, which is followed if it is read', () => {
     const [before, after] = ['早晨啊。\n（望住鏡頭', '微笑三秒鐘）\n今日好凍。']
     expect(screen(`早晨|${before.slice(2)}${after}`)).toBe('早晨啊。/（望住鏡/…今日好')
