@@ -1,7 +1,6 @@
 import { shareText } from './exports'
 import { createStoredList, newestFirst } from './persist'
 import { draftRecords } from '@/db/drafts'
-import { baseNameFor } from '@/lib/file-names'
 import type { Cue, SubtitleDraft } from '@/lib/model'
 import { toSrt, toTxt } from '@/lib/subtitles/export'
 
@@ -43,15 +42,10 @@ export function undoEdit(id: string): void {
   if (edit) void drafts.put({ ...draft, ...edit.before })
 }
 
-export function changeCues(id: string, change: (cues: Cue[]) => Cue[]): void {
-  const draft = drafts.find(id)
-  if (draft) void drafts.put({ ...draft, cues: change(draft.cues) })
-}
-
 export function exportDraft(
   draft: SubtitleDraft,
   format: 'srt' | 'txt',
-  baseName = baseNameFor(draft.scriptTitle, draft.createdAt)
+  baseName: string
 ): Promise<void> {
   return shareText(`${baseName}.${format}`, (format === 'srt' ? toSrt : toTxt)(draft.cues))
 }
