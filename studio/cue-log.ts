@@ -1,12 +1,8 @@
+import { OpenDraft, type Blank, type TimeOf } from './open-draft'
 import type { StudioParts } from './parts'
-import type { SubtitleDraft } from '@/lib/model'
 import type { ReadingSession } from '@/lib/reading/session'
 import type { SpeechEvent } from '@/lib/speech/utterances'
-import { appendSpeech, clip, shift } from '@/lib/subtitles/cues'
-
-type Blank = Omit<SubtitleDraft, 'cues' | 'isEdited'>
-
-type OpenDraft = { blank: Omit<SubtitleDraft, 'cues'>; timeOf(clockMs: number): number }
+import { clip, shift } from '@/lib/subtitles/cues'
 
 export type RecordingLog = {
   /** Times the cues from the file's real start. Without a file, they stay as they were logged. */
@@ -23,8 +19,8 @@ export class CueLog {
   constructor(private readonly parts: StudioParts) {}
 
   /** Speech outside any recording goes to the reading's own draft, in elapsed time. */
-  openRehearsal(blank: Blank | null, timeOf: OpenDraft['timeOf']): void {
-    this.rehearsal = blank && { blank: { ...blank, isEdited: false }, timeOf }
+  openRehearsal(blank: Blank | null, timeOf: TimeOf): void {
+    this.rehearsal = blank && new OpenDraft(this.parts, blank, timeOf)
     this.draftIds = [this.rehearsal, this.recording].flatMap((open) => open?.blank.id ?? [])
   }
 
@@ -32,10 +28,7 @@ export class CueLog {
   openRecording(blank: Blank): RecordingLog {
     const { now, stores } = this.parts
     const openedAt = now()
-    const open: OpenDraft = {
-      blank: { ...blank, isEdited: false },
-      timeOf: (time) => Math.max(0, time - openedAt),
-    }
+    const open = new OpenDraft(this.parts, blank, (time) => time - openedAt)
     this.recording = open
     this.draftIds.push(blank.id)
     return {
@@ -54,17 +47,17 @@ export class CueLog {
    * tap on Record and the start of the file, when speech belongs to no draft.
    */
   hear(event: SpeechEvent, session: ReadingSession, isCountingDown: boolean): void {
-    if (event.type === 'partial') return session.partial(event.text)
-    if (event.type !== 'final') return
-    const text = session.final(event.text)
-    const open = this.recording ?? (isCountingDown ? null : this.rehearsal)
-    if (!open) return
-    const { stores } = this.parts
-    const before = stores.drafts.find(open.blank.id)?.cues ?? []
-    const speech = { text, startMs: open.timeOf(event.startMs), endMs: open.timeOf(event.endMs) }
-    stores.writeCues(open.blank, before.length, appendSpeech(before, speech).slice(before.length))
+    if (event.type !== 'revision') session[event.type](event.text)
+    this.recording?.hear(event, session)
+    // An utterance that a recording cuts into is finished in the draft where it began.
+    const isRehearsal = !this.recording && !isCountingDown
+    if (isRehearsal || this.rehearsal?.utteranceId === event.id)
+      this.rehearsal?.hear(event, session)
   }
 
   /** The microphone's level, in dB below full scale. */
-  level(_db: number): void {}
+  level(db: number): void {
+    const open = this.recording ?? this.rehearsal
+    open?.level(db)
+  }
 }

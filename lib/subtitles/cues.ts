@@ -8,22 +8,6 @@ export const MAX_CUE_MS = 7000
 /** Punctuation wins wherever it is; between words, the middle does. */
 const OFF_CENTRE = 7
 
-/** Adds one final result after the cues so far, split to fit and never overlapping them. */
-export function appendSpeech(cues: Cue[], speech: Cue): Cue[] {
-  const text = speech.text
-    .replace(/\s+/g, ' ')
-    .trim()
-    .replace(/(?<=\p{Script=Han}|，) (?=\p{Script=Han})/gu, '')
-  if (!text) return cues
-  const startMs = Math.max(Math.round(speech.startMs), cues.at(-1)?.endMs ?? 0)
-  const least = Math.max(200, text.length * 10)
-  return cues.concat(
-    fit({ text, startMs, endMs: Math.max(Math.round(speech.endMs), startMs + least) })
-  )
-}
-
-export { split as halve }
-
 /** Cuts where new cues are cut, and shares out the time. Null when any cut would part a word. */
 export function split(cue: Cue): [Cue, Cue] | null {
   const { text, startMs, endMs } = cue

@@ -71,6 +71,7 @@ export function cutCost(pieces: Piece[], at: number): number {
 
 /** Parts the marks at a cut: those that close go with the words before, those that open after. */
 export function partGap(gap: string): [trail: string, lead: string] {
+  if (gap === '' || gap === ' ') return ['', gap]
   const at = gap.search(/\s(?=\S*$)(?![\p{Pe}\p{Pf}]+$)|[\p{Ps}\p{Pi}\p{Sc}#@¿¡]/u)
   return at < 0 ? [gap, ''] : [gap.slice(0, at), gap.slice(at)]
 }
