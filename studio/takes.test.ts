@@ -175,7 +175,7 @@ describe('telling takes apart', () => {
     await open()
     await record('早晨各位同學')
     const { id } = await finish()
-    editCues(id, (cues) => cues.map((cue) => ({ ...cue, text: '早晨' })))
+    editCues(id, [{ startMs: 0, endMs: 900, text: '早晨' }], 'Edited')
     await app.discardTake(id, { keepsDraft: true })
     expect([takes.all(), disk.namesIn('document/Takes')]).toEqual([[], []])
     expect(storage.all('draft')).toMatchObject([{ id, cues: [{ text: '早晨' }] }])
