@@ -23,7 +23,7 @@ export type Crew = {
   prompter: Prompter
 }
 
-/** Each member knows only those made before it. The microphone reports back through this file. */
+/** Each member knows only those made before it. The microphone and the reading report back through this file. */
 export function assembleCrew(parts: StudioParts): Crew {
   const queue = createQueue(parts.log)
   const cues = new CueLog(parts)
@@ -36,7 +36,9 @@ export function assembleCrew(parts: StudioParts): Crew {
       if (camera.handle) parts.stores.showStudio({ level: db })
     },
   })
-  const reading = new Reading(parts, microphone, cues)
+  const reading: Reading = new Reading(parts, microphone, cues, (...read) =>
+    filming.onRead(...read)
+  )
   const camera = new Camera(parts, microphone, queue)
   const takeFiles = new TakeFiles(parts)
   const filming = new Filming(parts, { microphone, reading, camera, cues, takeFiles, queue })

@@ -8,8 +8,8 @@ import type { Queue } from './queue'
 import type { Bookmark, Reading } from './reading'
 import type { TakeFiles } from './take-files'
 import { WatchedRecording, type CameraAnswer } from '@/device/camera/watched-recording'
-import type { VideoTake } from '@/lib/model'
-import { sentenceAround, type ParsedScript } from '@/lib/script/parse'
+import type { ParsedScript } from '@/lib/script/parse'
+import type { Span } from '@/lib/script/spans'
 import { advance, IDLE, type StopReason, type TakeEvent, type TakeState } from '@/lib/take/machine'
 import { SoundWatch } from '@/lib/take/sound-watch'
 import { videoZero } from '@/lib/take/video-zero'
@@ -32,7 +32,7 @@ type Shoot = {
   sound: SoundWatch
   listening?: Promise<void>
   recording?: WatchedRecording
-  take?: VideoTake
+  takeId?: string
   cueLog?: RecordingLog
   answer?: CameraAnswer
 }
@@ -77,6 +77,10 @@ export class Filming {
     reading.beginAt(latest.from)
   }
 
+  onRead(script: ParsedScript, stretch: Span): void {
+    if (this.shoot?.takeId) this.crew.takeFiles.noteRead(this.shoot.takeId, script, stretch)
+  }
+
   onLevel(db: number): void {
     if (this.state.phase !== 'recording') return
     this.shoot?.sound.level(db, this.parts.now(), this.crew.reading.view.state === 'running')
@@ -110,7 +114,7 @@ export class Filming {
         if (!isOver()) await job()
         if (!isOver()) this.send({ type })
       } catch (cause) {
-        if (!isOver()) this.crew.camera.close(shoot.take ? 'left-for-later' : 'camera-failed')
+        if (!isOver()) this.crew.camera.close(shoot.takeId ? 'left-for-later' : 'camera-failed')
         if (!isOver()) this.send({ type: 'done' })
         throw cause
       }
@@ -142,8 +146,8 @@ export class Filming {
     const { reading, cues, takeFiles } = this.crew
     const script = stores.currentScript()!
     const recording = shoot.recording!
-    const take = (shoot.take = takeFiles.begin(script))
-    const { id, createdAt, scriptTitle } = take
+    const { id, createdAt, scriptTitle } = takeFiles.begin(script)
+    shoot.takeId = id
     this.latest = { takeId: id, script: reading.view.script, from: reading.bookmark }
     shoot.cueLog = cues.openRecording({
       id,
@@ -160,7 +164,7 @@ export class Filming {
     )
     shoot.answer = await recording
       .run({
-        onFile: (fileName) => void stores.takes.put({ ...take, fileName }),
+        onFile: (fileName) => takeFiles.note(id, { fileName }),
         onStalled: (isStalled) => this.send({ type: 'observed', change: { isStalled } }),
         onSoundLost: () => {
           shoot.sound.disconnected(now())
@@ -171,6 +175,7 @@ export class Filming {
   }
 
   private async save(shoot: Shoot, reason: StopReason): Promise<void> {
+    const { stores } = this.parts
     const { camera, reading, takeFiles } = this.crew
     const { answer, sound } = shoot
     const recording = shoot.recording!
@@ -183,7 +188,7 @@ export class Filming {
     const lastWords = shoot.lease.excludeOthers()
     camera.close()
     await lastWords
-    const take = { ...shoot.take!, sentences: this.sentencesRead() }
+    const take = stores.takes.find(shoot.takeId)!
     if (isClean) reading.pause()
     else reading.interrupt()
     if (answer === 'none') await wait(CLOSING_MS)
@@ -198,10 +203,10 @@ export class Filming {
       shoot.cueLog?.close({ zeroAt, durationMs: kept.durationMs })
       shoot.cueLog = undefined
       kept = { ...kept, soundLostAtMs: kept.soundLostAtMs ?? sound.lostAtMs(zeroAt) }
-      if (kept.soundLostAtMs !== null) await this.parts.stores.takes.put(kept)
+      if (kept.soundLostAtMs !== null) await stores.takes.put(kept)
       await takeFiles.convert(kept.id)
     }
-    if (kept && isClean) this.parts.stores.showStudio({ reviewedTakeId: take.id })
+    if (kept && isClean) stores.showStudio({ reviewedTakeId: take.id })
     else camera.explain(stopOf(kept !== null, answer, isFull))
   }
 
@@ -211,13 +216,6 @@ export class Filming {
     shoot.cueLog?.close(null)
     this.crew.reading.pause()
     shoot.lease.release()
-  }
-
-  private sentencesRead(): VideoTake['sentences'] {
-    const { script, cursor } = this.crew.reading.view
-    const first = this.latest?.from.sentence ?? 0
-    if (!script || cursor <= script.sentences[first].start) return null
-    return { first, last: Math.max(first, sentenceAround(script, cursor - 1)) }
   }
 
   private showSound(): void {

@@ -93,7 +93,11 @@ export class Microphone {
         await Promise.race([this.started, wait(START_WAIT_MS)])
       },
       release: () => {
-        if (this.leases.delete(lease)) this.changed()
+        const wasRecording = this.recording !== null
+        if (!this.leases.delete(lease)) return
+        // What the recogniser could not do beside a recording, it may well do without one.
+        if (wasRecording && !this.recording && this.failure === 'busy') this.setFailure(null)
+        else this.changed()
       },
     }
   }

@@ -5,7 +5,8 @@ import { ReadingMemory } from './reading-memory'
 import { DEMO_SCRIPT } from '@/lib/reading/demo'
 import { speedSettingFor } from '@/lib/reading/running-time'
 import { IDLE_SNAPSHOT, ReadingSession, type ReadingOptions } from '@/lib/reading/session'
-import { parseScript } from '@/lib/script/parse'
+import { parseScript, type ParsedScript } from '@/lib/script/parse'
+import type { Span } from '@/lib/script/spans'
 import type { SpeechEvent } from '@/lib/speech/utterances'
 import type { Reading as ReadingView } from '@/stores/studio'
 
@@ -29,7 +30,8 @@ export class Reading {
   constructor(
     private readonly parts: StudioParts,
     private readonly microphone: Microphone,
-    private readonly cues: CueLog
+    private readonly cues: CueLog,
+    private readonly onRead: (script: ParsedScript, stretch: Span) => void
   ) {
     this.view = parts.stores.AT_REST.reading
     this.memory = new ReadingMemory(parts)
@@ -153,7 +155,19 @@ export class Reading {
     this.cues.hear(event, session, this.microphone.recording === 'video')
     const length = HEARD_LENGTH[this.view.locale]
     const heard = [...event.text.slice(-2 * length)].slice(-length).join('')
-    this.publish({}, event.type === 'revision' ? {} : { heard })
+    this.publishRead(session, event.type === 'revision' ? {} : { heard })
+  }
+
+  private tick(): void {
+    this.session?.tick()
+    if (this.session) this.publishRead(this.session)
+  }
+
+  /** For moves that the voice or the scroll makes, unlike those by hand. */
+  private publishRead({ script }: ReadingSession, also?: { heard?: string }): void {
+    const start = this.view.view
+    this.publish({}, also)
+    if (this.view.view > start) this.onRead(script, { start, end: this.view.view })
   }
 
   private act(action: (session: ReadingSession) => void, change?: Partial<ReadingView>): void {
@@ -174,7 +188,7 @@ export class Reading {
 
     const { state, mode, locale, isDemo } = this.view
     const isRunning = state === 'running'
-    if (isRunning) this.ticker ??= setInterval(() => this.act((live) => live.tick()), TICK_MS)
+    if (isRunning) this.ticker ??= setInterval(() => this.tick(), TICK_MS)
     else this.ticker = void clearInterval(this.ticker)
     const wantsSpeech = mode !== 'fixed' && (!isDemo || state !== 'idle')
     this.microphone.serve(

@@ -120,7 +120,8 @@ describe('no speech is lost', () => {
   })
 
   test.each([
-    ['a call', () => microphone.interrupt()],
+    ['a call', () => (microphone.interrupt(), speech.fail('interrupted'))],
+    ['a call that only the recorder notices', () => microphone.interrupt()],
     ['the background', () => (setAppState('background'), setAppState('active'))],
     ['leaving the screen', () => app.leavePrompter()],
   ])('after %s it says that it has stopped, and Resume adds a part', async (_, interrupt) => {
@@ -130,7 +131,7 @@ describe('no speech is lost', () => {
     expect([live().reading.state, recording(), parts().length]).toEqual(['paused', null, 1])
     void app.start()
     await pass(500)
-    expect([recording(), question()]).toEqual(['reference', null])
+    expect([recording(), question(), live().reading.mode]).toEqual(['reference', null, 'voice'])
     await stop()
     expect([parts().length, audioFiles().sort()]).toEqual([2, storedNames().sort()])
   })

@@ -3,6 +3,8 @@ import { probeFile } from './probe-file'
 import type { FileRef } from '@/device/files/contract'
 import { baseNameFor, baseNameOf, extensionOf, unusedName } from '@/lib/file-names'
 import type { Script, VideoTake } from '@/lib/model'
+import { positionAt, type ParsedScript } from '@/lib/script/parse'
+import type { Span } from '@/lib/script/spans'
 import { earlyEndOfSound } from '@/lib/take/sound-watch'
 import type { KeptTake } from '@/stores/takes'
 
@@ -21,6 +23,27 @@ export class TakeFiles {
     stores.changeProgress(script.id, { lastTakeNumber: number })
     void stores.takes.put(take)
     return take
+  }
+
+  note(takeId: string, change: Partial<VideoTake>): void {
+    const { takes } = this.parts.stores
+    const take = takes.find(takeId)
+    if (take) void takes.put({ ...take, ...change })
+  }
+
+  /** Widens the sentences that the take covers as they are read, so that a crash keeps them too. */
+  noteRead(takeId: string, script: ParsedScript, { start, end }: Span): void {
+    const [from, to] = [positionAt(script, start), positionAt(script, end)]
+    const last = script.sentenceAt[to - 1]
+    if (to <= from) return
+    const before = this.parts.stores.takes.find(takeId)?.sentences
+    const first = script.sentenceAt[from]
+    if (before && before.first <= first && before.last >= last) return
+    const sentences = {
+      first: Math.min(first, before?.first ?? first),
+      last: Math.max(last, before?.last ?? last),
+    }
+    this.note(takeId, { sentences })
   }
 
   /** Lists a file as a take, under a readable name. Null, and nothing changed, when it is broken. */

@@ -181,13 +181,15 @@ describe('telling takes apart', () => {
     expect(storage.all('draft')).toMatchObject([{ id, cues: [{ text: '早晨' }] }])
   })
 
-  test('a take that a crash cut off keeps its number', async () => {
+  test('a take that a crash cut off keeps its number and sentences', async () => {
     await open()
-    await record()
+    await record('早晨各位同學今日上地')
     camera.interrupt()
     jest.advanceTimersByTime(200)
     await launch()
-    expect(takes.all()).toMatchObject([{ number: 1, state: 'interrupted' }])
+    expect(takes.all()).toMatchObject([
+      { number: 1, sentences: { first: 0, last: 1 }, state: 'interrupted' },
+    ])
   })
 })
 
