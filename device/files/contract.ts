@@ -20,8 +20,6 @@ export type Files = {
   /** Replaces the file. In a browser the writes must not overlap. */
   write(file: FileRef): Promise<ByteSink>
   move(from: FileRef, to: FileRef): Promise<void>
-  /** Moves in a file that a library has made. */
-  adopt(uri: string, to: FileRef): Promise<void>
   remove(file: FileRef): Promise<void>
   /** Deletes what libraries leave behind. */
   sweep(): Promise<void>

@@ -47,8 +47,6 @@ export const files: Files = {
 
   move: async (from, to) => fileOf(from).move(fileOf(to)),
 
-  adopt: async (uri, to) => new File(uri).move(fileOf(to)),
-
   async remove(file) {
     const target = fileOf(file)
     if (target.exists) target.delete()

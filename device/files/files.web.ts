@@ -54,11 +54,6 @@ export const files: Files = {
     await Promise.all([...puts, store.delete(rangeOf(from)), done])
   },
 
-  async adopt(uri, to) {
-    await put(to, 0, await (await fetch(uri)).blob())
-    URL.revokeObjectURL(uri)
-  },
-
   remove: async (file) => (await database()).delete(STORE, rangeOf(file)),
 
   async sweep() {},

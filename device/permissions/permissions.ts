@@ -34,7 +34,7 @@ const refused = new Set<Permission>()
 export async function askSystem(
   permission: Permission,
   action: 'check' | 'request',
-  log?: Log
+  log: Log
 ): Promise<PermissionStatus> {
   // Only iOS has a permission for speech recognition.
   if (permission === 'speech' && Platform.OS !== 'ios') return 'granted'
@@ -46,7 +46,7 @@ export async function askSystem(
     const wouldPrompt = Platform.OS === 'android' && canAskAgain && !refused.has(permission)
     return status === 'denied' && wouldPrompt ? 'undetermined' : status
   } catch (cause) {
-    log?.error(`${action} ${permission} permission`, cause)
+    log.error(`${action} ${permission} permission`, cause)
     return 'undetermined'
   }
 }

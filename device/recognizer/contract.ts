@@ -65,6 +65,3 @@ type EngineListener = {
   onError(code: string): void
   onEnd(): void
 }
-
-/** For stores/voice.ts alone. */
-export type RecognizerEvent = SpeechEvent | { type: 'error'; code: RecognizerError }

@@ -26,20 +26,20 @@ const LOCKS: Record<Lock, { lock: OrientationLock; turnsTo?: Orientation }> = {
 const TURN_TIMEOUT_MS = 1500
 const TURN_POLL_MS = 50
 
-export function keepAwake(tag: string, log?: Log): () => void {
+export function keepAwake(tag: string, log: Log): () => void {
   activateKeepAwakeAsync(tag).catch(reportTo(log))
   return () => void deactivateKeepAwake(tag).catch(reportTo(log))
 }
 
 /** For an exact facing, resolves once the screen has turned, or plainly will not. */
-export async function lockOrientation(wanted: Lock, log?: Log): Promise<void> {
+export async function lockOrientation(wanted: Lock, log: Log): Promise<void> {
   const { lock, turnsTo } = LOCKS[wanted]
   try {
     await lockAsync(lock)
     // The lock resolves before the turn, and Android sends no event for a half turn.
     const deadline = now() + TURN_TIMEOUT_MS
     while (turnsTo && (await getOrientationAsync()) !== turnsTo) {
-      if (now() >= deadline) return log?.note('screen', `did not turn to ${wanted}`)
+      if (now() >= deadline) return log.note('screen', `did not turn to ${wanted}`)
       await wait(TURN_POLL_MS)
     }
   } catch (cause) {
@@ -48,12 +48,12 @@ export async function lockOrientation(wanted: Lock, log?: Log): Promise<void> {
 }
 
 /** The way round the screen is now, or else the usual one, with the lens on the left. */
-export async function currentLandscape(log?: Log): Promise<Facing> {
+export async function currentLandscape(log: Log): Promise<Facing> {
   const orientation = await getOrientationAsync().catch(reportTo(log))
   return orientation === Orientation.LANDSCAPE_LEFT ? 'landscape-left' : 'landscape-right'
 }
 
 /** Browsers refuse these calls as a rule, and the app works without them. */
-function reportTo(log: Log | undefined): (cause: unknown) => void {
-  return (cause) => (Platform.OS === 'web' ? undefined : log?.error('screen', cause))
+function reportTo(log: Log): (cause: unknown) => void {
+  return (cause) => (Platform.OS === 'web' ? undefined : log.error('screen', cause))
 }
