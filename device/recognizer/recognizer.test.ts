@@ -256,6 +256,12 @@ describe('errors', () => {
     }
   )
 
+  test('a refusal after speech was heard is not about the tag', async () => {
+    await listen()
+    await play(['早晨', () => speech.fail('service-not-allowed'), 1000])
+    expect([errors(), speech.starts.length]).toEqual([['service-off'], 1])
+  })
+
   test('a start that hangs is called slow within 2 s, and given up within 9 s', async () => {
     speech.refuse = () => 'hang'
     await listen()

@@ -115,6 +115,7 @@ class PlatformRecognizer implements Recognizer {
   private onListening(): void {
     if (this.phase !== 'starting') return
     this.enter('listening')
+    this.wanted?.retries.onStart()
     this.settleStart()
   }
 

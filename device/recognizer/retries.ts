@@ -11,13 +11,10 @@ const MAX_HANGS = 2
 const HEALTHY_RUN_MS = 10_000
 
 const HARMLESS = ['no-speech', 'speech-timeout', 'aborted']
-/** Safari reports an unknown tag as a refusal, and iOS does the same for a missing model. */
-const REFUSALS: Record<string, RecognizerError> = {
-  'language-not-supported': 'language',
-  'service-not-allowed': 'service-off',
-}
 const FATAL: Record<string, RecognizerError> = {
   'not-allowed': 'service-off',
+  'service-not-allowed': 'service-off',
+  'language-not-supported': 'language',
   interrupted: 'interrupted',
 }
 const LASTING: Record<string, RecognizerError> = {
@@ -31,6 +28,7 @@ export class Retries {
   failures = 0
   private readonly attempts: Attempt[]
   private index = 0
+  private hasStarted = false
   private hasHeard = false
 
   constructor(readonly locale: Locale) {
@@ -41,6 +39,10 @@ export class Retries {
     return this.attempts[this.index]
   }
 
+  onStart(): void {
+    this.hasStarted = true
+  }
+
   onSpeech(): void {
     this.hasHeard = true
     this.failures = 0
@@ -48,8 +50,8 @@ export class Retries {
 
   /** Returns the error to report, or null when another run is worth trying. */
   onEnd(error: string | null, ranMs: number): RecognizerError | null {
+    if (this.refusesAttempt(error) && this.tryNextAttempt()) return null
     if (error && FATAL[error]) return FATAL[error]
-    if (error && REFUSALS[error]) return this.tryNextAttempt() ? null : REFUSALS[error]
     if (!error || HARMLESS.includes(error) || (ranMs >= HEALTHY_RUN_MS && error !== 'network')) {
       this.failures = 0
       return null
@@ -61,9 +63,16 @@ export class Retries {
     return LASTING[error] ?? 'unavailable'
   }
 
+  /** Safari refuses to start for an unknown tag. iOS starts, then refuses for a missing model. */
+  private refusesAttempt(error: string | null): boolean {
+    if (error !== 'service-not-allowed') return error === 'language-not-supported'
+    return this.attempt.isOnDevice ? !this.hasHeard : !this.hasStarted
+  }
+
   private tryNextAttempt(): boolean {
     if (this.index + 1 === this.attempts.length) return false
     this.index++
+    this.hasStarted = false
     return true
   }
 }

@@ -74,14 +74,16 @@ export const ExpoSpeechRecognitionModule = {
     speech.phase = 'starting'
     speech.starts.push(options)
     const run = speech.starts.length
-    const setUpError = Platform.OS === 'ios' ? setUpIos(options) : setUpAndroid(options)
+    const setUpError = (Platform.OS === 'ios' ? setUpIos : setUpAndroid)(options)
     setTimeout(() => {
       const error = setUpError ?? speech.refuse(options)
       if (error === 'hang' || speech.phase !== 'starting') return
       if (error) return speech.fail(error)
       speech.phase = 'listening'
       speech.send('start')
-      if (Platform.OS !== 'ios' || isOnDevice(options)) return
+      if (Platform.OS !== 'ios') return
+      if (isOnDevice(options))
+        return speech.model === 'missing' && speech.fail('service-not-allowed')
       setTimeout(() => {
         if (speech.starts.length === run && speech.phase === 'listening')
           speech.fail('audio-capture')
@@ -115,7 +117,7 @@ const isOnDevice = (options) =>
 function setUpIos(options) {
   speech.audioSession = options.iosCategory ?? DEFAULT_CATEGORY
   speech.sessionResets++
-  return isOnDevice(options) && speech.model === 'missing' ? 'service-not-allowed' : null
+  return null
 }
 
 /** Intent options are looked up by reflection, and formatting came with Android 13. */
