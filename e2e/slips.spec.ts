@@ -83,3 +83,21 @@ test('a sheet drops its error when the field is fixed, and asks before dropping 
   await expect(page.getByRole('dialog')).toHaveCount(0)
   expect(await app.stored('term')).toEqual([])
 })
+
+test('Start, Pause and Resume stay on one spot, clear of the tab bar', async ({ app, page }) => {
+  await app.open('/prompter', { scripts: [{}] })
+  const place = await app.button('Start').boundingBox()
+  await app.startReading()
+  await expect(page.getByRole('tab')).toHaveCount(0)
+  expect(await app.button('Pause').boundingBox()).toEqual(place)
+  await doubleTap(app.button('Pause'))
+  await expect(page.getByRole('tab')).toHaveCount(5)
+  expect(await app.button('Resume').boundingBox()).toEqual(place)
+})
+
+test('a long correction shows its intended text', async ({ app }) => {
+  await app.open('/terms', { terms: [{ heard: '聽'.repeat(60), text: `${'想'.repeat(59)}尾` }] })
+  await app.page.getByRole('radio', { name: 'Corrections' }).click()
+  const hidden = await app.text('尾').evaluate((text) => text.scrollHeight - text.clientHeight)
+  expect(hidden).toBe(0)
+})

@@ -2,6 +2,7 @@ import { cutToLength } from './script/limits'
 
 /** File systems allow 255 bytes, and a character can take four. */
 const MAX_TITLE_IN_NAME = 48
+const STAMP = / \d{4}-\d\d-\d\d \d\d\.\d\d\.\d\d$/
 const MIME_TYPES: Record<string, string> = {
   mp4: 'video/mp4',
   mov: 'video/quicktime',
@@ -21,6 +22,11 @@ export function baseNameFor(title: string, isoDate: string): string {
   const local = new Date(date.getTime() - date.getTimezoneOffset() * 60_000).toISOString()
   const stamp = `${local.slice(0, 10)} ${local.slice(11, 19).replace(/:/g, '.')}`
   return `${cutToLength(words, MAX_TITLE_IN_NAME).trim()} ${stamp}`.trim()
+}
+
+/** The title in a name that `baseNameFor` made. Any other name stays as it is. */
+export function withoutStamp(baseName: string): string {
+  return baseName.replace(STAMP, '')
 }
 
 /** Numbers the name if another file has it, whatever that file's extension. */

@@ -36,7 +36,7 @@ export const STAGE = {
   current: '#FFFFFF',
   matched: '#B8945F',
   matchedShade: 'rgba(242, 184, 102, 0.10)',
-  ahead: '#DDD6CC',
+  ahead: '#C6BEB3',
   behind: '#857D74',
   direction: '#93A88F',
   record: '#D92D20',

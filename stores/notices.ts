@@ -1,6 +1,6 @@
 import { create } from 'zustand'
+import { currentStrings } from './language'
 import { discardQuestion, type Question } from '@/lib/question'
-import { strings } from '@/lib/strings'
 
 type Toast = { message: string; tone: 'info' | 'error' }
 
@@ -38,11 +38,11 @@ export function ask(question: Question): Promise<boolean> {
 export function askToDelete(
   title: string,
   message: string,
-  confirmLabel: string = strings.common.delete
+  confirmLabel: string = currentStrings().common.delete
 ): Promise<boolean> {
   return ask({ title, message, confirmLabel, isDestructive: true })
 }
 
 export function askToDiscardChanges(): Promise<boolean> {
-  return ask(discardQuestion(strings))
+  return ask(discardQuestion(currentStrings()))
 }

@@ -1,7 +1,7 @@
 import { randomUUID } from 'expo-crypto'
 import { createStoredList } from './persist'
 import { termRecords } from '@/db/terms'
-import type { TermInput } from '@/lib/model'
+import type { Term, TermInput } from '@/lib/model'
 import { termError, type TermError } from '@/lib/terms/validate'
 
 export const terms = createStoredList(
@@ -10,17 +10,18 @@ export const terms = createStoredList(
 )
 
 /** Adds a term, or replaces the one with this id. Returns what is wrong with it, if anything. */
-export function saveTerm(input: TermInput, id: string = randomUUID()): TermError | null {
+export function saveTerm(input: TermInput, id?: string): TermError | null {
   const error = termError(
     input,
     terms.all().filter((term) => term.id !== id)
   )
   if (error) return error
-  const text = input.text.trim()
-  void terms.put(
-    input.heard === null
-      ? { id, kind: 'word', text, heard: null }
-      : { id, kind: 'correction', text, heard: input.heard.trim() }
-  )
+  void terms.put(toTerm(input, id))
   return null
+}
+
+export function toTerm({ text, heard }: TermInput, id: string = randomUUID()): Term {
+  return heard === null
+    ? { id, kind: 'word', text: text.trim(), heard: null }
+    : { id, kind: 'correction', text: text.trim(), heard: heard.trim() }
 }

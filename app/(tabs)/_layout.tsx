@@ -5,27 +5,29 @@ import LibraryBig from 'lucide-react-native/icons/library-big'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Settings from 'lucide-react-native/icons/settings'
 import type { ReactElement } from 'react'
-import { Platform } from 'react-native'
+import { Platform, StyleSheet } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { enableScreens } from 'react-native-screens'
 import { Icon } from '@/components/ui/icon'
 import { usePalette } from '@/hooks/use-palette'
-import { strings } from '@/lib/strings'
+import { useStrings } from '@/hooks/use-strings'
+import { STAGE } from '@/lib/theme'
 import { useReading } from '@/stores/studio'
 
 const TABS = [
-  { name: 'index', title: strings.tabs.library, icon: LibraryBig },
-  { name: 'prompter', title: strings.tabs.prompter, icon: ScrollText },
-  { name: 'subtitles', title: strings.tabs.subtitles, icon: Captions },
-  { name: 'terms', title: strings.tabs.terms, icon: BookA },
-  { name: 'settings', title: strings.tabs.settings, icon: Settings },
-]
+  { name: 'index', title: 'library', icon: LibraryBig },
+  { name: 'prompter', title: 'prompter', icon: ScrollText },
+  { name: 'subtitles', title: 'subtitles', icon: Captions },
+  { name: 'terms', title: 'terms', icon: BookA },
+  { name: 'settings', title: 'settings', icon: Settings },
+] as const
 const TAB_BAR_HEIGHT = 56
 
 // The default on phones. Without it a browser paints a tab that was left, and lets keys reach it.
 if (Platform.OS === 'web') enableScreens()
 
 export default function TabsLayout(): ReactElement {
+  const titles = useStrings().tabs
   const { mutedText } = usePalette()
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom
   const isReading = useReading((reading) => reading.state === 'running')
@@ -34,17 +36,17 @@ export default function TabsLayout(): ReactElement {
       screenOptions={{
         headerTitleAlign: 'center',
         tabBarInactiveTintColor: mutedText,
-        tabBarStyle: { height, display: isReading ? 'none' : 'flex' },
+        // While reading the bar is empty but keeps its room, so the controls stay under the finger.
+        tabBarStyle: [{ height }, isReading && styles.emptyBar],
+        tabBarItemStyle: isReading && styles.hidden,
       }}>
       {TABS.map(({ name, title, icon }) => (
         <Tabs.Screen
           key={name}
           name={name}
           options={{
-            title,
+            title: titles[title],
             headerShown: name !== 'prompter',
-            // The Prompter draws nothing until it is opened, but its modules are slow to load.
-            lazy: name !== 'prompter',
             tabBarIcon: ({ color }) => <Icon icon={icon} color={color as string} size={22} />,
           }}
         />
@@ -52,3 +54,8 @@ export default function TabsLayout(): ReactElement {
     </Tabs>
   )
 }
+
+const styles = StyleSheet.create({
+  emptyBar: { backgroundColor: STAGE.ground, borderColor: STAGE.ground, elevation: 0 },
+  hidden: { display: 'none' },
+})

@@ -1,120 +1,73 @@
-import { router, Stack, useLocalSearchParams } from 'expo-router'
+import { router, useLocalSearchParams } from 'expo-router'
 import { useHeaderHeight } from 'expo-router/react-navigation'
-import {
-  memo,
-  useCallback,
-  useEffect,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react'
-import { KeyboardAvoidingView, StyleSheet, View } from 'react-native'
-import { EditorActions, type EditorAction } from './editor-actions'
-import { usePasteLimit } from './use-paste-limit'
+import { useEffect, useState, type ReactElement } from 'react'
+import { KeyboardAvoidingView } from 'react-native'
+import { BodyField } from './body-field'
+import { EditorActions } from './editor-actions'
+import { RunningTime } from './running-time'
 import { useScriptForm } from './use-script-form'
-import { TitleSheet } from '@/components/library/title-sheet'
 import { NotFound } from '@/components/shell/not-found'
 import { Banner } from '@/components/ui/banner'
 import { Field } from '@/components/ui/field'
 import { Page } from '@/components/ui/page'
-import { flex } from '@/components/ui/row'
+import { flex, Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
-import { useLeaveGuard } from '@/hooks/use-leave-guard'
-import type { Script } from '@/lib/model'
-import { countCharacters, withSuffix } from '@/lib/script/limits'
-import { strings } from '@/lib/strings'
-import { scripts, setCurrentScript } from '@/stores/library'
+import { useStrings } from '@/hooks/use-strings'
+import { countCharacters } from '@/lib/script/limits'
+import { scripts } from '@/stores/library'
 import { askToDiscardChanges } from '@/stores/notices'
-import { useSettings } from '@/stores/settings'
+import { unsavedScripts } from '@/stores/unsaved-scripts'
 
-const text = strings.editor
-
+/** `at` is the offset in the body to start editing at. */
 export function EditorScreen(): ReactElement {
-  const { id } = useLocalSearchParams<{ id?: string }>()
-  const script = scripts.find(id)
-  return id && !script ? <NotFound /> : <Editor script={script} />
+  const { id, at } = useLocalSearchParams<{ id?: string; at?: string }>()
+  const [isMissing] = useState(() => id && !scripts.find(id) && !unsavedScripts.find(id))
+  return isMissing ? (
+    <NotFound />
+  ) : (
+    <Editor openedId={id} at={/^\d+$/.test(at ?? '') ? Number(at) : undefined} />
+  )
 }
 
-function Editor({ script }: { script: Script | undefined }): ReactElement {
-  const form = useScriptForm(script)
-  const bodyRef = usePasteLimit(form.setFittedBody)
-  const isCurrent = useSettings((settings) => settings.currentScriptId === form.id)
-  const [isCopying, setCopying] = useState(false)
-  const [isLeaving, setLeaving] = useState(false)
-  useLeaveGuard(form.isUnsaved && !isLeaving, askToDiscardChanges)
-  // Leaving waits for the render that lifts the guard.
+function Editor({ openedId, at }: { openedId?: string; at?: number }): ReactElement {
+  const strings = useStrings()
+  const text = strings.editor
+  const form = useScriptForm(openedId)
+  // The header follows the id, and a reload of the web build opens the script that was saved.
   useEffect(() => {
-    if (!isLeaving) return
-    // `dismissTo` would render the navigators twice.
-    router.dismissAll()
-    router.navigate('/prompter')
-  }, [isLeaving])
-  // A reload of the web build then opens the script that was saved.
-  useEffect(() => {
-    if (form.id && form.id !== script?.id) router.setParams({ id: form.id })
-  }, [form.id, script?.id])
+    if (!form.isNew && form.id !== openedId) router.setParams({ id: form.id })
+  }, [form.isNew, form.id, openedId])
 
-  const latestSave = useRef(form.save)
-  useLayoutEffect(() => {
-    latestSave.current = form.save
-  })
-  const onAction = useCallback(async (action: EditorAction): Promise<void> => {
-    if (action === 'saveAsNew') return setCopying(true)
-    const id = await latestSave.current()
-    if (!id || action === 'save') return
-    setCurrentScript(id)
-    setLeaving(action === 'openPrompter')
-  }, [])
+  async function discard(): Promise<void> {
+    if (await askToDiscardChanges()) form.discard()
+  }
 
   return (
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={useHeaderHeight()}
       style={flex.fill}>
-      <EditorTitle isNew={!form.id} />
       <Page>
+        {form.isRestored && (
+          <Banner
+            message={text.restored}
+            action={{ label: strings.common.discard, onPress: discard }}
+          />
+        )}
         <Field
           label={text.title}
           value={form.title}
-          error={form.error}
+          error={form.titleProblem && text[form.titleProblem]}
+          selectTextOnFocus={form.isTitleOffered}
           onChangeText={form.setTitle}
         />
-        <View ref={bodyRef} style={styles.body}>
-          <Field
-            variant="page"
-            label={text.body}
-            placeholder={text.bodyHint}
-            value={form.body}
-            onChangeText={form.setBody}
-          />
-        </View>
-        {form.wasCut && <Banner message={text.truncated} />}
-        <Text variant="note" style={styles.counter}>
-          {text.counter(countCharacters(form.body))}
-        </Text>
-        <EditorActions isStored={Boolean(form.id)} isCurrent={isCurrent} onAction={onAction} />
+        <BodyField body={form.body} openAt={at} onChange={form.setBody} />
+        <Row>
+          <RunningTime body={form.body} />
+          <Text variant="note">{text.counter(countCharacters(form.body))}</Text>
+        </Row>
+        <EditorActions form={form} />
       </Page>
-      {isCopying && (
-        <TitleSheet
-          heading={text.saveAsNew}
-          label={text.newCopyTitle}
-          initial={withSuffix(form.title, text.copySuffix)}
-          onSave={form.saveAsNew}
-          onClose={() => setCopying(false)}
-        />
-      )}
     </KeyboardAvoidingView>
   )
 }
-
-/** Memoised, since new options would render the whole navigator at each keystroke. */
-const EditorTitle = memo(function EditorTitle({ isNew }: { isNew: boolean }): ReactElement {
-  return <Stack.Screen options={{ title: isNew ? text.newTitle : text.editTitle }} />
-})
-
-const styles = StyleSheet.create({
-  // A bounded height: iOS draws very tall text as one bitmap, which can go blank.
-  body: { flexGrow: 1, height: 130 },
-  counter: { textAlign: 'right' },
-})

@@ -1,60 +1,81 @@
+import { randomUUID } from 'expo-crypto'
 import { useState } from 'react'
-import type { Script } from '@/lib/model'
-import { fitEdit, titleError, type FittedText } from '@/lib/script/limits'
-import { strings } from '@/lib/strings'
-import { saveScript } from '@/stores/library'
-import { showToast } from '@/stores/notices'
+import { useKeptText } from './use-kept-text'
+import { titleError, titleFrom } from '@/lib/script/limits'
+import { discardChanges, saveScript, scripts, unsavedNewScript } from '@/stores/library'
+import { unsavedScripts } from '@/stores/unsaved-scripts'
 
-type ScriptForm = {
-  id: string | undefined
+export type ScriptForm = {
+  id: string
   title: string
   body: string
-  error: string | null
-  wasCut: boolean
+  titleProblem: ReturnType<typeof titleError>
+  /** The title is the body's first line until the user types one. */
+  isTitleOffered: boolean
+  isNew: boolean
   isUnsaved: boolean
+  /** The text is what an earlier visit left unsaved. */
+  isRestored: boolean
   setTitle(title: string): void
   setBody(body: string): void
-  setFittedBody(body: FittedText): void
-  /** Resolves with the script's id, or null when the title is wrong. */
-  save(): Promise<string | null>
-  saveAsNew(title: string): Promise<string | null>
+  /** `failed` leaves the script changed in memory only, and `refused` leaves it as it was. */
+  save(): Promise<'saved' | 'failed' | 'refused'>
+  saveAsNew(title: string): Promise<'saved' | 'failed'>
+  discard(): void
 }
 
-export function useScriptForm(script: Script | undefined): ScriptForm {
-  const [id, setId] = useState(script?.id)
-  const [stored, setStored] = useState({ title: script?.title ?? '', body: script?.body ?? '' })
-  const [title, setTitle] = useState(stored.title)
-  const [{ text: body, wasCut }, setEdit] = useState({ text: stored.body, wasCut: false })
+export function useScriptForm(openedId: string | undefined): ScriptForm {
+  const [id, setId] = useState(() => openedId ?? unsavedNewScript()?.id ?? randomUUID())
+  const script = scripts.useItems(({ items }) => items.find((item) => item.id === id))
+  const isUnwritten = scripts.useIsUnwritten(id)
+  const [restored, setRestored] = useState(() => unsavedScripts.find(id))
+  const [typedTitle, setTitle] = useState(restored?.title || script?.title || null)
+  const [body, setBody] = useState((restored ?? script)?.body ?? '')
+  const [isSaving, setSaving] = useState(false)
   const [wasRefused, setRefused] = useState(false)
-  const problem = titleError(title)
-  const isUnsaved = title !== stored.title || body !== stored.body
 
-  async function write(toId: string | undefined, withTitle: string): Promise<string> {
-    const saving = saveScript({ id: toId, title: withTitle, body })
-    setId(saving.id)
+  const title = typedTitle ?? titleFrom(body)
+  const problem = titleError(title)
+  const isChanged = title.trim() !== (script?.title ?? '') || body !== (script?.body ?? '')
+  const isUnsaved = isChanged || isSaving || isUnwritten
+  const dropKeptText = useKeptText({ id, title: typedTitle ?? '', body }, isUnsaved)
+
+  async function write(toId: string, withTitle: string): Promise<'saved' | 'failed'> {
+    setId(toId)
     setTitle(withTitle)
-    if (await saving.isStored) {
-      setStored({ title: withTitle, body })
-      showToast(strings.editor.saved)
-    }
-    return saving.id
+    setRestored(undefined)
+    setSaving(true)
+    const isWritten = await saveScript({ id: toId, title: withTitle, body })
+    setSaving(false)
+    return isWritten ? 'saved' : 'failed'
   }
 
   return {
     id,
     title,
     body,
-    error: problem && (wasRefused || problem === 'titleTooLong') ? strings.editor[problem] : null,
-    wasCut,
+    titleProblem: wasRefused || problem === 'titleTooLong' ? problem : null,
+    isTitleOffered: typedTitle === null,
+    isNew: !script,
     isUnsaved,
+    isRestored: restored !== undefined && isUnsaved,
     setTitle,
-    setBody: (edited) => setEdit(({ text }) => fitEdit(text, edited)),
-    setFittedBody: setEdit,
+    setBody,
     async save() {
       setRefused(problem !== null)
-      if (problem) return null
-      return id && !isUnsaved ? id : write(id, title)
+      if (problem) return 'refused'
+      return isUnsaved ? write(id, title) : 'saved'
     },
-    saveAsNew: (newTitle) => write(undefined, newTitle),
+    saveAsNew(copyTitle) {
+      discardChanges(id)
+      return write(randomUUID(), copyTitle)
+    },
+    discard() {
+      dropKeptText()
+      discardChanges(id)
+      setTitle(scripts.find(id)?.title ?? null)
+      setBody(scripts.find(id)?.body ?? '')
+      setRestored(undefined)
+    },
   }
 }

@@ -1,51 +1,30 @@
 import { router } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
-import { useState, type ReactElement } from 'react'
-import { useShallow } from 'zustand/react/shallow'
-import { ScriptMenu } from './script-menu'
-import { ScriptResults } from './script-results'
+import type { ReactElement } from 'react'
+import { ScriptList } from './script-list'
+import { UnsavedBanner } from './unsaved-banner'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Page } from '@/components/ui/page'
-import type { Script } from '@/lib/model'
-import { searchScripts } from '@/lib/script/search'
-import { strings } from '@/lib/strings'
+import { useStrings } from '@/hooks/use-strings'
+import { importFiles } from '@/stores/backup'
 import { scripts } from '@/stores/library'
 import { studio } from '@/studio'
 
-const text = strings.library
-
 export function LibraryScreen(): ReactElement {
-  const all = scripts.useItems((list) => list.items)
-  if (all.length === 0) {
-    return (
-      <Page>
-        <EmptyState icon={ScrollText} title={text.emptyTitle} message={text.emptyMessage}>
-          <Button variant="primary" icon={Plus} label={text.create} onPress={create} />
-          <Button label={text.tryDemo} onPress={tryDemo} />
-        </EmptyState>
-      </Page>
-    )
-  }
-  return <ScriptList all={all} />
-}
-
-function ScriptList({ all }: { all: Script[] }): ReactElement {
-  const [query, setQuery] = useState('')
-  const [menuFor, setMenuFor] = useState<Script | null>(null)
-  const found = useShallow((wanted: string) => searchScripts(all, wanted))(query)
+  const strings = useStrings()
+  const text = strings.library
+  if (scripts.useItems((list) => list.items.length > 0)) return <ScriptList />
   return (
-    <>
-      <ScriptResults
-        all={all}
-        found={found}
-        onSearch={setQuery}
-        onCreate={create}
-        onMenu={setMenuFor}
-      />
-      {menuFor && <ScriptMenu script={menuFor} onClose={() => setMenuFor(null)} />}
-    </>
+    <Page>
+      <UnsavedBanner />
+      <EmptyState icon={ScrollText} title={text.emptyTitle} message={text.emptyMessage}>
+        <Button variant="primary" icon={Plus} label={text.create} onPress={create} />
+        <Button label={strings.settings.import} onPress={importFiles} />
+        <Button label={text.tryDemo} onPress={tryDemo} />
+      </EmptyState>
+    </Page>
   )
 }
 

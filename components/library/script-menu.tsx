@@ -5,20 +5,20 @@ import { useState, type ReactElement } from 'react'
 import { TitleSheet } from './title-sheet'
 import { Button } from '@/components/ui/button'
 import { Sheet } from '@/components/ui/sheet'
+import { useStrings } from '@/hooks/use-strings'
 import type { Script } from '@/lib/model'
-import { strings } from '@/lib/strings'
-import { exportScript, saveScript, scripts } from '@/stores/library'
+import { deleteScript, exportScript, renameScript } from '@/stores/library'
 import { askToDelete } from '@/stores/notices'
 
-const text = strings.library
-
 export function ScriptMenu({ script, onClose }: { script: Script; onClose(): void }): ReactElement {
+  const strings = useStrings()
+  const text = strings.library
   const [isRenaming, setRenaming] = useState(false)
 
   async function remove(): Promise<void> {
     onClose()
     if (await askToDelete(text.deleteTitle, text.deleteMessage(script.title)))
-      await scripts.remove(script.id)
+      deleteScript(script.id)
   }
 
   if (isRenaming) {
@@ -27,7 +27,7 @@ export function ScriptMenu({ script, onClose }: { script: Script; onClose(): voi
         heading={text.rename}
         label={strings.editor.title}
         initial={script.title}
-        onSave={(title) => saveScript({ ...script, title })}
+        onSave={(title) => renameScript(script, title)}
         onClose={onClose}
       />
     )

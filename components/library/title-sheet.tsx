@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { FormSheet } from '@/components/ui/form-sheet'
+import { useStrings } from '@/hooks/use-strings'
 import { titleError } from '@/lib/script/limits'
-import { strings } from '@/lib/strings'
 
 type Props = {
   heading: string
@@ -12,6 +12,7 @@ type Props = {
 }
 
 export function TitleSheet({ heading, label, initial, onSave, onClose }: Props): ReactElement {
+  const strings = useStrings()
   return (
     <FormSheet
       title={heading}

@@ -3,12 +3,12 @@ import { useState, type ReactElement, type ReactNode } from 'react'
 import { ReadingSettings } from './reading-settings'
 import { Button } from '@/components/ui/button'
 import { Sheet } from '@/components/ui/sheet'
-import { strings } from '@/lib/strings'
+import { useStrings } from '@/hooks/use-strings'
 
 /** `children` are further settings, shown first. */
 export function ReadingSettingsButton({ children }: { children?: ReactNode }): ReactElement {
   const [isOpen, setOpen] = useState(false)
-  const title = strings.prompter.readingSettings
+  const title = useStrings().prompter.readingSettings
   return (
     <>
       <Button

@@ -1,18 +1,22 @@
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 import { Choice } from '@/components/ui/choice'
 import { Stepper } from '@/components/ui/stepper'
+import { Text } from '@/components/ui/text'
 import { Toggle } from '@/components/ui/toggle'
-import { RANGES, speedSettingOf } from '@/lib/model'
-import { strings } from '@/lib/strings'
+import { useStrings } from '@/hooks/use-strings'
+import { RANGES } from '@/lib/model'
+import { speedSettingFor } from '@/lib/reading/running-time'
 import { isVoiceDenied, usePermissions } from '@/stores/permissions'
 import { changeSettings, useSettings } from '@/stores/settings'
-import { useStudio } from '@/stores/studio'
+import { useReading, useStudio } from '@/stores/studio'
 import { studio } from '@/studio'
 
-const text = strings.settings
-
 export function ReadingSettings(): ReactElement {
-  const { followMode, locale, mirror, landscape } = useSettings()
+  const strings = useStrings()
+  const text = strings.settings
+  const { followMode, locale, spokenCommands, countdownSeconds, mirror, landscape } = useSettings()
+  const script = useReading((reading) => reading.script)
   const isDenied = usePermissions(isVoiceDenied)
   const isFilming = useStudio(({ take }) => take.phase !== 'idle')
   return (
@@ -23,8 +27,9 @@ export function ReadingSettings(): ReactElement {
         label={text.lineSpacing}
         show={(value) => value.toFixed(1)}
       />
+      <SettingStepper name="textWidth" label={text.textWidth} show={percent} />
       <SettingStepper
-        name={speedSettingOf(locale)}
+        name={speedSettingFor(script, { locale })}
         label={text.scrollSpeed}
         show={text.perMinute}
       />
@@ -44,6 +49,22 @@ export function ReadingSettings(): ReactElement {
         value={locale}
         onChange={(value) => changeSettings({ locale: value })}
       />
+      <View>
+        <Toggle
+          label={text.spokenCommands}
+          value={spokenCommands}
+          onChange={(value) => changeSettings({ spokenCommands: value })}
+        />
+        <Text variant="note">{text.commands[locale]}</Text>
+      </View>
+      <Choice
+        label={text.countdown}
+        options={text.countdowns}
+        value={`${countdownSeconds}`}
+        onChange={(value) =>
+          changeSettings({ countdownSeconds: Number(value) as typeof countdownSeconds })
+        }
+      />
       <Toggle
         label={text.mirror}
         value={mirror}
@@ -60,8 +81,8 @@ export function ReadingSettings(): ReactElement {
 }
 
 export function CameraSettings(): ReactElement {
+  const text = useStrings().settings
   const follows = useSettings((settings) => settings.followWhileFilming)
-  const percent = (share: number): string => `${Math.round(share * 100)}%`
   return (
     <>
       <SettingStepper name="panelHeight" label={text.panelHeight} show={percent} />
@@ -94,4 +115,8 @@ function SettingStepper({
       onChange={(next) => changeSettings({ [name]: next })}
     />
   )
+}
+
+function percent(share: number): string {
+  return `${Math.round(share * 100)}%`
 }

@@ -1,4 +1,3 @@
-import { PortalHost } from '@rn-primitives/portal'
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router'
 import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
@@ -7,18 +6,20 @@ import { StyleSheet } from 'react-native'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { QuestionDialog } from './question-dialog'
 import { Toast } from './toast'
+import { usePageLanguage } from './use-page-language'
+import { DoubleTapGuard } from '@/components/ui/double-tap-guard'
+import { SheetHost } from '@/components/ui/sheet'
 import { AudioRecorder } from '@/device/audio/audio-recorder'
+import { useOrientation } from '@/hooks/use-orientation'
 import { SystemPalette, useSystemPalette } from '@/hooks/use-palette'
 import { InterfaceStrings } from '@/hooks/use-strings'
 import { STRINGS } from '@/lib/strings'
 import { PALETTES } from '@/lib/theme'
-import { useLanguage } from '@/stores/language'
-import { useOrientation } from '@/hooks/use-orientation'
 import { studio } from '@/studio'
 
 /** What lives above every screen. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
-  const strings = STRINGS[useLanguage()]
+  const strings = STRINGS[usePageLanguage()]
   const palette = useSystemPalette()
   const { page, sheet, text, rule, live, danger } = palette
   const base = palette === PALETTES.dark ? DarkTheme : DefaultTheme
@@ -38,11 +39,13 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
         <InterfaceStrings value={strings}>
           <ThemeProvider value={{ ...base, colors }}>
             <StatusBar style="auto" />
-            {children}
-            <OrientationLock />
-            <AudioRecorder onReady={studio.onAudioRecorderReady} />
-            <QuestionDialog />
-            <PortalHost />
+            <DoubleTapGuard>
+              {children}
+              <OrientationLock />
+              <AudioRecorder onReady={studio.onAudioRecorderReady} />
+              <QuestionDialog />
+              <SheetHost />
+            </DoubleTapGuard>
             <Toast />
           </ThemeProvider>
         </InterfaceStrings>

@@ -2,9 +2,10 @@ import { router } from 'expo-router'
 import ChevronLeft from 'lucide-react-native/icons/chevron-left'
 import type { ReactElement } from 'react'
 import { Button } from '@/components/ui/button'
-import { strings } from '@/lib/strings'
+import { useStrings } from '@/hooks/use-strings'
 
 export function BackButton(): ReactElement {
+  const strings = useStrings()
   return (
     <Button
       size="icon"

@@ -3,9 +3,10 @@ import SearchX from 'lucide-react-native/icons/search-x'
 import type { ReactElement } from 'react'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
-import { strings } from '@/lib/strings'
+import { useStrings } from '@/hooks/use-strings'
 
 export function NotFound(): ReactElement {
+  const strings = useStrings()
   return (
     <EmptyState
       icon={SearchX}

@@ -5,13 +5,12 @@ import { EmptyState } from '@/components/ui/empty-state'
 import { Field } from '@/components/ui/field'
 import { PageList } from '@/components/ui/page'
 import { Text } from '@/components/ui/text'
+import { useStrings } from '@/hooks/use-strings'
 import { foldForSearch } from '@/lib/script/search'
-import { strings } from '@/lib/strings'
 import { LEXICON } from '@/lib/terms/lexicon'
 
-const text = strings.terms
-
 export function LexiconList({ header }: { header: ReactNode }): ReactElement {
+  const text = useStrings().terms
   const [query, setQuery] = useState('')
   const wanted = foldForSearch(query).trim()
   return (

@@ -8,12 +8,10 @@ import { Card } from '@/components/ui/card'
 import { EmptyState } from '@/components/ui/empty-state'
 import { ListItem } from '@/components/ui/list-item'
 import { PageList } from '@/components/ui/page'
+import { useStrings } from '@/hooks/use-strings'
 import type { Term } from '@/lib/model'
-import { strings } from '@/lib/strings'
 import { askToDelete } from '@/stores/notices'
 import { terms } from '@/stores/terms'
-
-const text = strings.terms
 
 export function TermList({
   kind,
@@ -22,8 +20,15 @@ export function TermList({
   kind: Term['kind']
   header: ReactNode
 }): ReactElement {
+  const strings = useStrings()
+  const text = strings.terms
   const listed = terms.useItems((list) => list.items).filter((term) => term.kind === kind)
   const [editing, setEditing] = useState<{ term?: Term } | null>(null)
+
+  async function remove(term: Term): Promise<void> {
+    if (await askToDelete(text.deleteTitle, describe(term))) await terms.remove(term.id)
+  }
+
   return (
     <>
       <PageList
@@ -45,6 +50,7 @@ export function TermList({
         renderItem={({ item }) => (
           <ListItem
             title={describe(item)}
+            titleLines={0}
             onPress={() => setEditing({ term: item })}
             action={
               <Button
@@ -65,8 +71,4 @@ export function TermList({
 
 function describe(term: Term): string {
   return term.heard === null ? term.text : `${term.heard} → ${term.text}`
-}
-
-async function remove(term: Term): Promise<void> {
-  if (await askToDelete(text.deleteTitle, describe(term))) await terms.remove(term.id)
 }

@@ -1,10 +1,8 @@
 import type { ReactElement } from 'react'
 import { FormSheet } from '@/components/ui/form-sheet'
+import { useStrings } from '@/hooks/use-strings'
 import type { Term } from '@/lib/model'
-import { strings } from '@/lib/strings'
 import { saveTerm } from '@/stores/terms'
-
-const labels = strings.terms
 
 export function TermSheet({
   kind,
@@ -15,6 +13,7 @@ export function TermSheet({
   term?: Term
   onClose(): void
 }): ReactElement {
+  const labels = useStrings().terms
   const heard = {
     name: 'heard',
     label: labels.heard,

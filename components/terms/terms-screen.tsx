@@ -2,9 +2,10 @@ import { useState, type ReactElement } from 'react'
 import { LexiconList } from './lexicon-list'
 import { TermList } from './term-list'
 import { Choice } from '@/components/ui/choice'
-import { strings } from '@/lib/strings'
+import { useStrings } from '@/hooks/use-strings'
 
 export function TermsScreen(): ReactElement {
+  const strings = useStrings()
   const [list, setList] = useState<keyof typeof strings.terms.lists>('word')
   const header = (
     <Choice

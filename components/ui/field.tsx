@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react'
+import type { ReactElement, Ref } from 'react'
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native'
 import { flex } from './row'
 import { Text } from './text'
@@ -6,18 +6,14 @@ import { usePalette } from '@/hooks/use-palette'
 import { RADIUS, SPACE, TARGET } from '@/lib/theme'
 
 type Props = TextInputProps & {
+  ref?: Ref<TextInput>
   label: string
   error?: string | null
   /** `search` shows its label as the placeholder; `page` fills the height and scrolls inside. */
   variant?: 'line' | 'search' | 'page'
 }
 
-export const Field = memo(function Field({
-  label,
-  error,
-  variant = 'line',
-  ...props
-}: Props): ReactElement {
+export function Field({ label, error, variant = 'line', ...props }: Props): ReactElement {
   const palette = usePalette()
   const colors = {
     color: palette.text,
@@ -42,7 +38,7 @@ export const Field = memo(function Field({
       ) : null}
     </View>
   )
-})
+}
 
 const styles = StyleSheet.create({
   field: { gap: SPACE.xs },

@@ -8,6 +8,8 @@ import { SPACE } from '@/lib/theme'
 
 type Props = {
   title: string
+  /** Zero shows the whole title. */
+  titleLines?: number
   badge?: ReactNode
   detail?: string
   note?: string
@@ -19,6 +21,7 @@ type Props = {
 
 export function ListItem({
   title,
+  titleLines = 2,
   badge,
   detail,
   note,
@@ -30,7 +33,7 @@ export function ListItem({
     <Card variant="flush">
       <Touchable style={styles.main} onPress={onPress} onLongPress={onLongPress}>
         <Row>
-          <Text variant="label" numberOfLines={2} style={flex.shrink}>
+          <Text variant="label" numberOfLines={titleLines} style={flex.shrink}>
             {title}
           </Text>
           {badge}

@@ -11,8 +11,6 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { CONTENT_WIDTH, SPACE } from '@/lib/theme'
 
-export const ROWS_IN_VIEW = 8
-
 // With a deadline a list adds rows on a timer, as on phones. Without one it waits for an idle
 // callback, which Chromium can withhold after a scroll, and the list ends early.
 if (Platform.OS === 'web') InteractionManager.setDeadline(1)
@@ -23,19 +21,10 @@ export function Page({ children }: { children: ReactNode }): ReactElement {
 }
 
 export function PageList<Item>(props: FlatListProps<Item>): ReactElement {
-  return (
-    <FlatList
-      {...usePageProps(SPACE.sm)}
-      initialNumToRender={ROWS_IN_VIEW}
-      maxToRenderPerBatch={4}
-      windowSize={3}
-      {...props}
-    />
-  )
+  return <FlatList {...usePageProps(SPACE.sm)} windowSize={3} {...props} />
 }
 
-/** Makes any scrolling view a page. */
-export function usePageProps(gap: number): ScrollViewProps {
+function usePageProps(gap: number): ScrollViewProps {
   const { left, right, bottom } = useSafeAreaInsets()
   return {
     keyboardShouldPersistTaps: 'handled',

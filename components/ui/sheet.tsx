@@ -1,4 +1,5 @@
 import * as Dialog from '@rn-primitives/dialog'
+import { PortalHost } from '@rn-primitives/portal'
 import X from 'lucide-react-native/icons/x'
 import type { ReactElement, ReactNode } from 'react'
 import {
@@ -43,6 +44,20 @@ export function Sheet({ title, variant = 'sheet', onClose, children }: Props): R
   )
 }
 
+/**
+ * Where a phone draws sheets. It is always mounted: Android tells only of changes to the keyboard,
+ * so a sheet could not learn of one that is up already.
+ */
+export function SheetHost(): ReactElement {
+  return (
+    <KeyboardAvoidingView behavior="padding" style={styles.host}>
+      <View style={styles.hostRoom}>
+        <PortalHost />
+      </View>
+    </KeyboardAvoidingView>
+  )
+}
+
 function Panel({ title, variant, onClose, children }: Props): ReactElement {
   const strings = useStrings()
   const accept = useAcceptTap()
@@ -60,7 +75,7 @@ function Panel({ title, variant, onClose, children }: Props): ReactElement {
     maxHeight: variant === 'low' && !isAtSide ? height * 0.55 : height - room.paddingTop,
   }
   return (
-    <KeyboardAvoidingView behavior="padding" style={styles.layer}>
+    <View style={styles.layer}>
       <Pressable
         aria-hidden
         tabIndex={-1}
@@ -70,6 +85,8 @@ function Panel({ title, variant, onClose, children }: Props): ReactElement {
       <View style={[styles.room, room, isDialog && styles.middle, isAtSide && styles.side]}>
         <Dialog.Content
           aria-describedby={undefined}
+          // The dialog would claim every touch, which stops the scroll view inside it.
+          onStartShouldSetResponder={undefined}
           // The backdrop closes the sheet, and knows a double tap.
           onInteractOutside={(event) => event.preventDefault()}
           style={StyleSheet.flatten([
@@ -103,12 +120,14 @@ function Panel({ title, variant, onClose, children }: Props): ReactElement {
         </Dialog.Content>
       </View>
       {Platform.OS === 'web' && <TapCover />}
-    </KeyboardAvoidingView>
+    </View>
   )
 }
 
 const styles = StyleSheet.create({
   anchor: { position: 'absolute' },
+  host: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
+  hostRoom: { flex: 1, pointerEvents: 'box-none' },
   layer: {
     position: Platform.OS === 'web' ? 'fixed' : 'absolute',
     inset: 0,

@@ -51,7 +51,9 @@ export function Stepper({
         />
         <Slider
           style={styles.slider}
-          aria-label={label}
+          // These reach the native view as they are, and it knows no `aria-` names.
+          accessibilityLabel={label}
+          accessibilityValue={{ text: shown }}
           aria-valuenow={value}
           aria-valuemin={min}
           aria-valuemax={max}

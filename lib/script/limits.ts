@@ -1,8 +1,10 @@
 export const MAX_BODY_LENGTH = 30_000
 export const MAX_TITLE_LENGTH = 80
+export const MAX_IMPORT_BYTES = 50e6
 
 export type FittedText = { text: string; wasCut: boolean }
 
+const OFFERED_TITLE_LENGTH = 40
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g
 
 /** A character is a Unicode code point, in every limit and counter. */
@@ -19,9 +21,9 @@ export function cutToLength(text: string, length: number): string {
   return text.slice(0, end)
 }
 
-/** Line ends and byte-order marks must not count against the limit, or show as lines. */
-function cleanBody(text: string): string {
-  return text.replace(/\r\n?/g, '\n').replace(/\ufeff/g, '')
+/** Line ends, as Windows, Word and Notes write them, become plain, and byte-order marks go. */
+export function cleanBody(text: string): string {
+  return text.replace(/\r\n?|[\v\f\u2028\u2029]/g, '\n').replace(/\ufeff/g, '')
 }
 
 /** Fits an edit into the limit. The cut comes out of the new text, never out of what was there. */
@@ -54,6 +56,23 @@ export function fitInsertion(start: string, inserted: string, end: string): Fitt
 export function titleError(title: string): 'titleBlank' | 'titleTooLong' | null {
   if (!/[^\s\p{Cf}]/u.test(title)) return 'titleBlank'
   return countCharacters(title.trim()) > MAX_TITLE_LENGTH ? 'titleTooLong' : null
+}
+
+/** As much of the text as a title holds, or nothing if it is blank. */
+export function fitTitle(text: string): string {
+  return titleError(text) === 'titleBlank' ? '' : cutToLength(text.trim(), MAX_TITLE_LENGTH).trim()
+}
+
+/** A title made of the first line that has words, without Markdown's marks or a closing stop. */
+export function titleFrom(body: string): string {
+  const firstWord = body.search(/[\p{L}\p{N}]/u)
+  if (firstWord < 0) return ''
+  const start = Math.max(body.lastIndexOf('\n', firstWord) + 1, firstWord - OFFERED_TITLE_LENGTH)
+  const [line] = body.slice(start, start + 4 * OFFERED_TITLE_LENGTH).split('\n')
+  const plain = line.replace(/^[\s#>+-]+|[*`]/g, '').trim()
+  const cut = cutToLength(plain, OFFERED_TITLE_LENGTH)
+  const whole = /^[a-z]/i.test(plain.slice(cut.length)) ? cut.replace(/ [a-z'’]*$/i, '') : cut
+  return whole.replace(/[\s.,;:。，、；：]+$/, '')
 }
 
 export function withSuffix(title: string, suffix: string): string {

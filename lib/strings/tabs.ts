@@ -8,4 +8,12 @@ const english = {
   settings: 'Settings',
 }
 
-export const tabs = translated(english, english)
+const hongKong: typeof english = {
+  library: '稿件庫',
+  prompter: '提詞器',
+  subtitles: '字幕',
+  terms: '詞彙',
+  settings: '設定',
+}
+
+export const tabs = translated(english, hongKong)
