@@ -22,6 +22,7 @@ const TAKE = {
 const AUDIO = {
   createdAt: DATE,
   scriptId: 'script0',
+  isFinished: true,
   parts: [{ id: 'draft1', fileName: 'Lesson 1 audio.m4a', durationMs: 2000 }],
 }
 
