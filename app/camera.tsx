@@ -1,1 +1,3 @@
-export { CameraScreen as default } from '@/components/camera/camera-screen'
+import { deferredScreen } from '@/components/deferred/deferred'
+
+export default deferredScreen('CameraScreen')

@@ -1,1 +1,3 @@
-export { EditorScreen as default } from '@/components/editor/editor-screen'
+import { deferredScreen } from '@/components/deferred/deferred'
+
+export default deferredScreen('EditorScreen')

@@ -1,1 +1,3 @@
-export { ReferenceScreen as default } from '@/components/reference/reference-screen'
+import { deferredScreen } from '@/components/deferred/deferred'
+
+export default deferredScreen('ReferenceScreen')

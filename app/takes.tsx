@@ -1,1 +1,3 @@
-export { TakesScreen as default } from '@/components/takes/takes-screen'
+import { deferredScreen } from '@/components/deferred/deferred'
+
+export default deferredScreen('TakesScreen')

@@ -1,11 +1,7 @@
-import { NotoSansHK_500Medium } from '@expo-google-fonts/noto-sans-hk/500Medium'
-import { useFonts } from 'expo-font'
 import { SplashScreen } from 'expo-router'
 import { useEffect, useState } from 'react'
-import { AppState } from 'react-native'
 import { lockData } from '@/device/data-lock/data-lock'
-import { SCRIPT_FONT } from '@/lib/theme'
-import { studio } from '@/studio'
+import { loadStores } from '@/stores/load'
 
 /** `elsewhere`: another window owns the data, and this one starts when that closes. */
 type Startup = 'loading' | 'elsewhere' | 'ready'
@@ -15,25 +11,17 @@ void SplashScreen.preventAutoHideAsync()
 /** Holds the splash until stored data is loaded. A failure goes to the error boundary. */
 export function useStartup(): Startup {
   const [status, setStatus] = useState<Startup | Error>('loading')
-  const [hasFont, fontError] = useFonts({ [SCRIPT_FONT]: NotoSansHK_500Medium })
 
   useEffect(() => {
     lockData(() => setStatus('elsewhere'))
-      .then(studio.launch)
+      .then(loadStores)
       .then(() => setStatus('ready'), setStatus)
   }, [])
 
   useEffect(() => {
-    if (status !== 'ready') return
-    const subscription = AppState.addEventListener('change', studio.onAppState)
-    return () => subscription.remove()
+    if (status !== 'loading') void SplashScreen.hideAsync()
   }, [status])
 
-  const isShown = status !== 'loading' && (hasFont || fontError !== null)
-  useEffect(() => {
-    if (isShown) void SplashScreen.hideAsync()
-  }, [isShown])
-
   if (typeof status !== 'string') throw status
-  return isShown ? status : 'loading'
+  return status
 }

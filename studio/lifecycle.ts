@@ -12,12 +12,11 @@ export class Lifecycle {
     private readonly crew: Crew
   ) {}
 
-  /** Loads what is stored and rescues what a crash left. It rejects only if storage cannot be read. */
+  /** Rescues what a crash left, and begins to follow the stores, which must be loaded by now. */
   async launch(): Promise<void> {
     const { stores, log } = this.parts
     const { queue, takeFiles, audioFiles, reading, prompter } = this.crew
     this.disconnect()
-    await stores.loadStores()
     log.note('app', 'launched')
     // Whatever fails here is tried again at the next launch.
     await Promise.all([

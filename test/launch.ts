@@ -9,7 +9,7 @@ import { storedRecords } from './records'
 import { rememberedMedia } from './remembered-media'
 import { handleOf as recorderHandleOf } from '@/device/audio/recorder-handle'
 import { handleOf as cameraHandleOf } from '@/device/camera/view-handle'
-import { useNotices, usePermissions, useStudio } from '@/stores'
+import { loadStores, useNotices, usePermissions, useStudio } from '@/stores'
 import { createStudio } from '@/studio/create-studio'
 import { DEVICE_PARTS } from '@/studio/device-parts'
 
@@ -50,6 +50,7 @@ export async function launch(data?) {
     }),
   ]
   studio.onAudioRecorderReady(recorderHandleOf(new Recorder() as any))
+  await loadStores()
   await studio.launch()
   AppState.addEventListener('change', studio.onAppState)
   return { ...studio, toasts, meter, sendLevel: (db) => listener({ type: 'level', db }) }

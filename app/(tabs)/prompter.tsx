@@ -1,1 +1,3 @@
-export { PrompterScreen as default } from '@/components/prompter/prompter-screen'
+import { deferredScreen } from '@/components/deferred/deferred'
+
+export default deferredScreen('PrompterScreen')

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/components/settings/settings-screen'
+import { deferredScreen } from '@/components/deferred/deferred'
+
+export default deferredScreen('SettingsScreen')

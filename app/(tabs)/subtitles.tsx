@@ -1,1 +1,3 @@
-export { DraftsScreen as default } from '@/components/subtitles/drafts-screen'
+import { deferredScreen } from '@/components/deferred/deferred'
+
+export default deferredScreen('DraftsScreen')

@@ -1,1 +1,3 @@
-export { TermsScreen as default } from '@/components/terms/terms-screen'
+import { deferredScreen } from '@/components/deferred/deferred'
+
+export default deferredScreen('TermsScreen')

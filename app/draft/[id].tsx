@@ -1,1 +1,3 @@
-export { DraftScreen as default } from '@/components/subtitles/draft-screen'
+import { deferredScreen } from '@/components/deferred/deferred'
+
+export default deferredScreen('DraftScreen')

@@ -4,13 +4,13 @@ import ScrollText from 'lucide-react-native/icons/scroll-text'
 import type { ReactElement } from 'react'
 import { ScriptList } from './script-list'
 import { UnsavedBanner } from './unsaved-banner'
+import { withStudio } from '@/components/deferred/deferred'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Page } from '@/components/ui/page'
 import { useStrings } from '@/hooks/use-strings'
 import { importFiles } from '@/stores/backup'
 import { scripts } from '@/stores/library'
-import { studio } from '@/studio'
 
 export function LibraryScreen(): ReactElement {
   const strings = useStrings()
@@ -34,5 +34,5 @@ function create(): void {
 
 function tryDemo(): void {
   router.navigate('/prompter')
-  studio.startDemo()
+  withStudio((studio) => studio.startDemo())
 }

@@ -3,19 +3,18 @@ import { StatusBar } from 'expo-status-bar'
 import { setBackgroundColorAsync } from 'expo-system-ui'
 import { useEffect, type ReactElement, type ReactNode } from 'react'
 import { StyleSheet } from 'react-native'
-import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { QuestionDialog } from './question-dialog'
 import { Toast } from './toast'
 import { usePageLanguage } from './use-page-language'
 import { DoubleTapGuard } from '@/components/ui/double-tap-guard'
 import { SheetHost } from '@/components/ui/sheet'
-import { AudioRecorder } from '@/device/audio/audio-recorder'
+import { Deferred } from '@/components/deferred/deferred'
+import { GestureRoot } from '@/components/deferred/gesture-root'
 import { useOrientation } from '@/hooks/use-orientation'
 import { SystemPalette, useSystemPalette } from '@/hooks/use-palette'
 import { InterfaceStrings } from '@/hooks/use-strings'
 import { STRINGS } from '@/lib/strings'
 import { PALETTES } from '@/lib/theme'
-import { studio } from '@/studio'
 
 /** What lives above every screen. */
 export function AppShell({ children }: { children: ReactNode }): ReactElement {
@@ -34,7 +33,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
   useEffect(() => void setBackgroundColorAsync(page), [page])
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRoot style={styles.root}>
       <SystemPalette value={palette}>
         <InterfaceStrings value={strings}>
           <ThemeProvider value={{ ...base, colors }}>
@@ -42,7 +41,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
             <DoubleTapGuard>
               {children}
               <OrientationLock />
-              <AudioRecorder onReady={studio.onAudioRecorderReady} />
+              <Deferred />
               <QuestionDialog />
               <SheetHost />
             </DoubleTapGuard>
@@ -50,7 +49,7 @@ export function AppShell({ children }: { children: ReactNode }): ReactElement {
           </ThemeProvider>
         </InterfaceStrings>
       </SystemPalette>
-    </GestureHandlerRootView>
+    </GestureRoot>
   )
 }
 

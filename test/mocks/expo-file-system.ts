@@ -62,6 +62,9 @@ export class File extends Entry {
   get size() {
     return disk.files.get(this.uri)?.length ?? null
   }
+  async bytes() {
+    return contentOf(this.uri)
+  }
   create({ overwrite = false } = {}) {
     if (this.exists && !overwrite) throw new Error('The file already exists')
     if (!disk.folders.has(this.parentUri)) throw new Error('No such folder')
