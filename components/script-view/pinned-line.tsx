@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react'
 import { StyleSheet } from 'react-native'
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated'
-import { ScriptLine } from './script-line'
+import { LineRange } from './line-range'
 import type { Stage } from './stage'
 import { STAGE } from '@/lib/theme'
 
@@ -16,7 +16,7 @@ export function PinnedLine({ stage, index, position }: Props): ReactElement {
       aria-hidden
       testID="pinned-line"
       style={[styles.strip, { top: inset + (rows - 1) * lineHeight }, held]}>
-      <ScriptLine stage={stage} index={index} row={0} />
+      <LineRange stage={stage} from={index} to={index + 1} origin={index} />
     </Animated.View>
   )
 }

@@ -1,26 +1,25 @@
 import { memo, type ReactElement } from 'react'
 import { StyleSheet, Text } from 'react-native'
-import { useStore } from 'zustand'
-import { useShallow } from 'zustand/react/shallow'
 import { GUTTER } from './geometry'
 import type { Stage } from './stage'
-import { marksIn, marksOf, shadeLine } from '@/lib/script/shading'
+import { shadeLine, type Marks } from '@/lib/script/shading'
 import { SCRIPT_FONT, STAGE } from '@/lib/theme'
 
 /** `index` is the line's number in the script, and `row` its place in its parent. */
-type Props = { stage: Stage; index: number; row: number }
+type Props = Marks & { stage: Stage; index: number; row: number }
 
 /** The font's own line height. Android clips glyphs in a tighter one. */
 const GLYPH_BOX = 1.45
 
-export const ScriptLine = memo(function ScriptLine({ stage, index, row }: Props): ReactElement {
-  const { script, reading, layout, geometry } = stage
+export const ScriptLine = memo(function ScriptLine({
+  stage,
+  index,
+  row,
+  ...marks
+}: Props): ReactElement {
+  const { script, layout, geometry } = stage
   const { fontSize, lineHeight } = geometry
   const line = layout.line(index)!
-  const marks = useStore(
-    reading,
-    useShallow(({ view, brightSentence }) => marksIn(line, marksOf(script, view, brightSentence)))
-  )
   const box = Math.round(fontSize * GLYPH_BOX)
   return (
     <Text
@@ -37,8 +36,8 @@ export const ScriptLine = memo(function ScriptLine({ stage, index, row }: Props)
           top: row * lineHeight + (lineHeight - box) / 2,
         },
       ]}>
-      {shadeLine(script, line, marks).map(({ text, shade }, at) => (
-        <Text key={at} testID={`shade-${shade}`} style={styles[shade]}>
+      {shadeLine(script, line, marks).map(({ key, text, shade }) => (
+        <Text key={key} testID={`shade-${shade}`} style={styles[shade]}>
           {text}
         </Text>
       ))}

@@ -1,13 +1,13 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
+import { LineRange } from './line-range'
 import { Notch } from './notch'
 import { PinnedLine } from './pinned-line'
-import { ScriptLine } from './script-line'
 import { ScriptTouches } from './script-touches'
 import type { Stage } from './stage'
 import { useFrame } from './use-frame'
-import { useGlide } from './use-glide'
+import { GLIDE_LINES, useGlide } from './use-glide'
 
 type Props = { stage: Stage; onTapSentence?(index: number): void }
 
@@ -21,16 +21,19 @@ export function ScriptLines({ stage, onTapSentence }: Props): ReactElement {
     transform: [{ translateY: inset - position.get() * lineHeight }],
   }))
 
-  const lines: ReactElement[] = []
-  const end = stage.layout.countUpTo(top + 2 * rows + 1)
-  for (let index = Math.max(0, top - rows); index < end; index++) {
-    lines.push(<ScriptLine key={index} stage={stage} index={index} row={index} />)
-  }
+  const margin = isDragged ? Math.max(rows, GLIDE_LINES) : GLIDE_LINES
   // The mirror lies outside the touched view, since platforms disagree on a flipped view's coordinates.
   return (
     <>
       <View style={[styles.column, { left, width }, isMirrored && styles.mirrored]}>
-        <Animated.View style={[StyleSheet.absoluteFill, moved]}>{lines}</Animated.View>
+        <Animated.View style={[StyleSheet.absoluteFill, moved]}>
+          <LineRange
+            stage={stage}
+            from={top - margin - 1}
+            to={top + rows + margin + 1}
+            origin={0}
+          />
+        </Animated.View>
         {!isDragged && (
           <>
             {[pinned, arriving].map(

@@ -14,7 +14,7 @@ export type ShownReading = {
   scrollCpm: number
 }
 
-/** Each part reads what it needs from here, so a word that is heard renders only its own line. */
+/** Each part reads what it needs from here, so that speech renders no more than it changes. */
 export type ReadingStore = Omit<StoreApi<ShownReading>, 'setState'>
 
 /** What the parts of a script view share. Speech changes none of it. */

@@ -14,6 +14,8 @@ import type { LineLayout } from '@/lib/script/layout'
 type Glide = { top: number; isDragged: boolean; scrollCpm: number; offset: number }
 
 export const GLIDE = { duration: 420, easing: Easing.inOut(Easing.quad) }
+/** Only the lines near the screen are mounted, so a far jump shows just this much of its way. */
+export const GLIDE_LINES = 4
 const LOOK_AHEAD_MS = 600
 const ON_COURSE_LINES = 1.5
 
@@ -25,7 +27,7 @@ function steady(progress: number): number {
 
 /** Which line, with its fraction, is at the top of the view. It moves on the UI thread. */
 export function useGlide(
-  { layout, geometry: { rows, rowsAbove } }: Stage,
+  { layout, geometry: { rowsAbove } }: Stage,
   { top, isDragged, scrollCpm, offset }: Glide
 ): SharedValue<number> {
   const position = useSharedValue(top)
@@ -33,9 +35,8 @@ export function useGlide(
 
   useEffect(() => {
     if (isDragged) return
-    // Only the lines near the screen are mounted, so a far jump shows just its last screenful.
     const from = position.get()
-    const nearest = clamp(from, top - rows, top + rows)
+    const nearest = clamp(from, top - GLIDE_LINES, top + GLIDE_LINES)
     if (nearest !== from) position.set(nearest)
     if (scrollingAt === null) return position.set(withTiming(top, GLIDE))
 
@@ -55,7 +56,7 @@ export function useGlide(
             cruise
           )
     )
-  }, [position, layout, rows, rowsAbove, top, isDragged, scrollingAt, scrollCpm])
+  }, [position, layout, rowsAbove, top, isDragged, scrollingAt, scrollCpm])
 
   return position
 }

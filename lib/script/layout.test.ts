@@ -38,6 +38,20 @@ describe('lines', () => {
     )
   })
 
+  test('give each of their runs a key of its own', () => {
+    fc.assert(
+      fc.property(anyText, fc.nat(120), fc.nat(5), (body, view, sentence) => {
+        const script = parseScript(body)
+        for (const line of breakLines(script.shown, 20)) {
+          const keys = shadeLine(script, line, marksOf(script, view, sentence)).map(
+            ({ key }) => key
+          )
+          expect(new Set(keys).size).toBe(keys.length)
+        }
+      })
+    )
+  })
+
   test('are the same when broken as they are asked for', () => {
     fc.assert(
       fc.property(anyText, fc.array(fc.nat(120)), (body, offsets) => {

@@ -32,7 +32,7 @@ export type ParsedScript = {
   sentenceAt: Int32Array
 }
 
-const BEATS_PER_WORD = 1.5
+export const BEATS_PER_WORD = 1.5
 
 export function parseScript(body: string): ParsedScript {
   const markdown = readMarkdown(replaceRadicals(body))

@@ -5,7 +5,8 @@ import { spansWithin, type Span } from './spans'
 import { clamp } from '@/lib/collections'
 
 type Shade = 'behind' | 'matched' | 'current' | 'ahead' | 'direction'
-type Run = { text: string; shade: Shade }
+/** A run keeps its `key` as the marks move, so that only its text changes. */
+type Run = { key: string; text: string; shade: Shade }
 
 /** Offsets at which the shade changes: behind, then matched, then current, then ahead. */
 export type Marks = { matchedFrom: number; matchedTo: number; currentTo: number }
@@ -39,10 +40,12 @@ export function shadeLine(script: ParsedScript, line: Line, marks: Marks): Run[]
   const cuts = [...new Set(edges.map((edge) => clamp(edge, line.start, end)))].sort((a, b) => a - b)
   return cuts.slice(0, -1).map((start, at) => {
     const words = shownText(script, { start, end: cuts[at + 1] }).replace(/\t/g, ' ')
-    const isOptional = optional.some((span) => span.start <= start && start < span.end)
+    const spansBegun = optional.filter((span) => span.start <= start)
+    const shade = start < (spansBegun.at(-1)?.end ?? 0) ? 'direction' : shadeAt(start, marks)
     return {
+      key: shade === 'direction' ? `${start}` : `${shade} ${spansBegun.length}`,
       text: line.isHyphenated && cuts[at + 1] === end ? `${words}-` : words,
-      shade: isOptional ? 'direction' : shadeAt(start, marks),
+      shade,
     }
   })
 }
