@@ -1,73 +1,72 @@
-import { router } from 'expo-router'
-import Film from 'lucide-react-native/icons/film'
 import Maximize from 'lucide-react-native/icons/maximize'
 import Minimize from 'lucide-react-native/icons/minimize'
-import Pause from 'lucide-react-native/icons/pause'
-import Play from 'lucide-react-native/icons/play'
-import X from 'lucide-react-native/icons/x'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 import { RecordButton } from './record-button'
-import { ReadingClock } from '@/components/prompter/reading-clock'
-import { ReturnButtons } from '@/components/prompter/return-buttons'
-import { StatusLine } from '@/components/prompter/status-line'
-import { CameraSettings } from '@/components/settings/reading-settings'
-import { ReadingSettingsButton } from '@/components/settings/reading-settings-button'
-import { Button } from '@/components/ui/button'
-import { flex, Row } from '@/components/ui/row'
+import { useReadingControls, type Control } from '@/components/prompter/use-reading-controls'
+import { Icon } from '@/components/ui/icon'
 import { Text } from '@/components/ui/text'
-import { strings } from '@/lib/strings'
-import { useReading, useStudio } from '@/stores/studio'
-import { studio } from '@/studio'
+import { Touchable } from '@/components/ui/touchable'
+import { useStrings } from '@/hooks/use-strings'
+import { SPACE, STAGE } from '@/lib/theme'
+import { useStudio } from '@/stores/studio'
 
-const text = strings.camera
-
-export function CameraControls({
-  isFullScreen,
-  onFullScreen,
-}: {
+type Props = {
+  isUpright: boolean
   isFullScreen: boolean
   onFullScreen(isOn: boolean): void
-}): ReactElement {
-  const state = useReading((reading) => reading.state)
-  const isFilming = useStudio(({ take }) => take.phase !== 'idle')
-  const tile = { size: 'tile', variant: 'ghost', style: flex.fill } as const
-  const startLabel =
-    state === 'paused' ? text.resumeReading : isFilming ? strings.prompter.startOver : text.rehearse
+}
+
+/** The shutter between two pairs of buttons, in a row or, in landscape, an upright rail. */
+export function CameraControls({ isUpright, isFullScreen, onFullScreen }: Props): ReactElement {
+  const { camera: text, prompter } = useStrings()
+  const phase = useStudio(({ take }) => take.phase)
+  const { back, reread, run } = useReadingControls({
+    start: phase === 'recording' ? prompter.start : text.rehearse,
+    pause: text.pauseReading,
+    resume: text.resumeReading,
+  })
+  const pair = [styles.pair, isUpright ? styles.uprightPair : styles.flatPair]
   return (
-    <>
-      <Row>
-        <Button size="icon" variant="ghost" icon={X} label={text.close} onPress={router.back} />
-        <ReadingClock />
-        <View style={flex.fill} />
-        <Button
-          size="icon"
-          variant="ghost"
-          icon={Film}
-          label={strings.takes.title}
-          disabled={isFilming}
-          onPress={() => router.push('/takes')}
-        />
-        <ReadingSettingsButton>
-          <CameraSettings />
-        </ReadingSettingsButton>
-      </Row>
-      {state === 'idle' ? <Text variant="note">{text.holdHint}</Text> : <StatusLine />}
-      <Row>
-        <ReturnButtons />
-        {state === 'running' ? (
-          <Button {...tile} icon={Pause} label={text.pauseReading} onPress={studio.pause} />
-        ) : (
-          <Button {...tile} icon={Play} label={startLabel} onPress={studio.start} />
-        )}
-        <Button
-          {...tile}
+    <View style={[styles.controls, !isUpright && styles.row]}>
+      <View style={pair}>
+        <Tile {...back} />
+        <Tile {...reread} />
+      </View>
+      <RecordButton />
+      <View style={pair}>
+        <Tile {...run} disabled={phase !== 'idle' && phase !== 'recording'} />
+        <Tile
           icon={isFullScreen ? Minimize : Maximize}
           label={isFullScreen ? text.exitFullScreen : text.fullScreen}
           onPress={() => onFullScreen(!isFullScreen)}
         />
-      </Row>
-      <RecordButton />
-    </>
+      </View>
+    </View>
   )
 }
+
+function Tile({ label, icon, ...press }: Control): ReactElement {
+  return (
+    <Touchable aria-label={label} style={styles.tile} {...press}>
+      <Icon icon={icon} color={STAGE.current} size={20} />
+      <View style={styles.caption}>
+        <Text allowFontScaling={false} style={styles.name}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  )
+}
+
+const styles = StyleSheet.create({
+  controls: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: SPACE.xs },
+  row: { flexDirection: 'row', gap: SPACE.sm - 2 },
+  pair: { flex: 1, borderRadius: 18, backgroundColor: STAGE.scrim },
+  flatPair: { flexDirection: 'row', height: 62, maxWidth: 164, paddingHorizontal: 2 },
+  uprightPair: { width: 68, maxHeight: 128 },
+  tile: { flex: 1, alignItems: 'center', justifyContent: 'center', paddingTop: SPACE.xs },
+  // Room for two lines keeps the icons level, whatever the names.
+  caption: { minHeight: 26, justifyContent: 'center' },
+  name: { fontSize: 12, lineHeight: 13, textAlign: 'center', color: STAGE.current },
+})

@@ -1,97 +1,122 @@
 import { StatusBar } from 'expo-status-bar'
 import { useState, type ReactElement } from 'react'
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { CameraBanner } from './camera-banner'
 import { CameraControls } from './camera-controls'
+import { CameraNotice } from './camera-notice'
+import { CameraStatus } from './camera-status'
+import { CornerButtons } from './corner-buttons'
+import { SHUTTER_SIZE } from './record-button'
+import { RecordingEdge, Tally } from './tally'
 import { useHidingControls } from './use-hiding-controls'
+import { PlaceButtons } from '@/components/prompter/place-buttons'
+import { StageSignals } from '@/components/prompter/stage-signals'
 import { LiveScript } from '@/components/script-view/live-script'
-import { strings } from '@/lib/strings'
-import { RADIUS, SPACE, STAGE } from '@/lib/theme'
-import { useSettings } from '@/stores/settings'
+import { Touchable } from '@/components/ui/touchable'
+import { useStrings } from '@/hooks/use-strings'
+import { SPACE, STAGE } from '@/lib/theme'
 import { useLockedOrientation } from '@/stores/orientation'
+import { useSettings } from '@/stores/settings'
 import { useStudio } from '@/stores/studio'
 
-const CONTROLS_WIDTH = 310
 /** On its side the panel runs the whole height, and the setting gives its width. */
 const SIDEWAYS_EXTRA = 0.12
+/** What the panel leaves beside it for the clock and the controls. */
+const SIDEWAYS_ROOM = 320
 
 /** The script and the controls. They are siblings of the preview, so no file ever holds them. */
-export function CameraOverlay(): ReactElement {
+export function CameraOverlay({ onSettings }: { onSettings(): void }): ReactElement {
+  const { showControls } = useStrings().camera
   const { width, height } = useWindowDimensions()
   const { top, bottom, left, right } = useSafeAreaInsets()
-  const share = useSettings((settings) => settings.panelHeight)
+  const fraction = useSettings((settings) => settings.panelHeight)
   const opacity = useSettings((settings) => settings.panelOpacity)
   const isLensOnRight = useLockedOrientation(({ orientation }) => orientation === 'landscape-left')
-  const isOpen = useStudio(({ camera }) => camera === 'opening' || camera === 'ready')
-  const isRecording = useStudio(({ take }) => take.phase === 'recording')
+  const mayHide = useStudio(
+    ({ camera, countdown }) => (camera === 'opening' || camera === 'ready') && countdown === null
+  )
   const [isFullScreen, setFullScreen] = useState(false)
-  const { isHidden, show } = useHidingControls(isFullScreen && isOpen)
+  const { isHidden, show } = useHidingControls(isFullScreen && mayHide)
 
   const isWide = width > height
+  const flexDirection = isWide ? (isLensOnRight ? 'row-reverse' : 'row') : 'column'
+  const lensSide = isLensOnRight ? 'right' : 'left'
+  const [lensInset, farInset] = isLensOnRight ? [right, left] : [left, right]
   const panel = isWide
     ? {
-        width: Math.min(width * (share + SIDEWAYS_EXTRA), width - CONTROLS_WIDTH - left - right),
-        paddingLeft: isLensOnRight ? 0 : left,
-        paddingRight: isLensOnRight ? right : 0,
+        width: Math.min(
+          lensInset + width * (fraction + SIDEWAYS_EXTRA),
+          width - farInset - SIDEWAYS_ROOM
+        ),
+        [isLensOnRight ? 'paddingRight' : 'paddingLeft']: lensInset,
+        paddingTop: top,
       }
-    : { height: height * share, paddingTop: top }
+    : { height: top + height * fraction, paddingTop: top, flexShrink: 1 }
   const margins = {
+    marginTop: isWide ? top + SPACE.sm : 0,
     marginBottom: bottom + SPACE.sm,
-    marginLeft: left + SPACE.sm,
-    marginRight: right + SPACE.sm,
+    marginLeft: SPACE.sm + (isWide && !isLensOnRight ? 0 : left),
+    marginRight: SPACE.sm + (isWide && isLensOnRight ? 0 : right),
   }
+  const corners = { isHidden, onSettings }
 
   return (
-    <View
-      style={[styles.overlay, isWide && { flexDirection: isLensOnRight ? 'row-reverse' : 'row' }]}>
+    <View style={[styles.overlay, { flexDirection }]}>
       <StatusBar style="light" hidden={isHidden} />
       <View testID="script-panel" style={panel}>
         <View style={[styles.shade, { opacity }]} />
-        <LiveScript readingFraction={isWide ? 0.45 : 0} />
-      </View>
-      <View
-        style={[styles.controls, margins, isWide ? styles.beside : styles.below]}
-        onTouchStart={show}>
-        <ScrollView style={styles.scroller} contentContainerStyle={styles.stack}>
-          <CameraBanner />
-          <View style={[styles.bar, isHidden && styles.hidden]}>
-            <CameraControls isFullScreen={isFullScreen} onFullScreen={setFullScreen} />
-          </View>
-        </ScrollView>
+        <LiveScript readingFraction={isWide ? 0.45 : 0} side={isWide ? lensSide : 'centre'} />
       </View>
       {isHidden && (
-        <Pressable
-          role="button"
-          aria-label={strings.camera.showControls}
-          onPress={show}
-          style={[styles.cover, { paddingBottom: bottom + SPACE.lg }]}>
-          {isRecording && (
-            <View role="img" aria-label={strings.camera.recordingMark} style={styles.mark} />
-          )}
-        </Pressable>
+        <Touchable aria-label={showControls} style={StyleSheet.absoluteFill} onPress={show} />
       )}
+      <View
+        style={[styles.rest, isWide && styles.beside, margins, { flexDirection }]}
+        onStartShouldSetResponderCapture={() => (show(), false)}>
+        <View style={[styles.middle, isWide && styles.beside]}>
+          {isWide && <CornerButtons {...corners} />}
+          <StageSignals />
+          <View style={styles.stack}>
+            <ScrollView style={[styles.notices, { maxHeight: height * 0.35 }]}>
+              <CameraNotice />
+            </ScrollView>
+            {!isHidden && <PlaceButtons />}
+            {!isHidden && <CameraStatus />}
+            {isWide ? (
+              <Tally />
+            ) : (
+              <CornerButtons {...corners}>
+                <Tally />
+              </CornerButtons>
+            )}
+          </View>
+        </View>
+        <View testID="camera-controls" style={isWide ? styles.rail : styles.bar}>
+          {!isHidden && (
+            <CameraControls
+              isUpright={isWide}
+              isFullScreen={isFullScreen}
+              onFullScreen={setFullScreen}
+            />
+          )}
+        </View>
+      </View>
+      <RecordingEdge />
     </View>
   )
 }
 
+const THROUGH = { pointerEvents: 'box-none' } as const
+const COLUMN = { ...THROUGH, width: '100%', maxWidth: 440, alignSelf: 'center' } as const
+
 const styles = StyleSheet.create({
-  overlay: { flex: 1, justifyContent: 'space-between' },
+  overlay: { flex: 1 },
   shade: { ...StyleSheet.absoluteFill, backgroundColor: STAGE.ground },
-  controls: { flexShrink: 1, justifyContent: 'flex-end' },
-  below: { alignSelf: 'center', width: '96%', maxWidth: 480 },
-  beside: { width: CONTROLS_WIDTH },
-  scroller: { flexGrow: 0 },
-  stack: { gap: SPACE.sm },
-  bar: { gap: SPACE.xs, padding: SPACE.sm, borderRadius: 2 * RADIUS, backgroundColor: STAGE.scrim },
-  hidden: { display: 'none' },
-  cover: { ...StyleSheet.absoluteFill, alignItems: 'center', justifyContent: 'flex-end' },
-  mark: {
-    width: 14,
-    height: 14,
-    borderRadius: 7,
-    borderWidth: 2,
-    borderColor: STAGE.current,
-    backgroundColor: STAGE.record,
-  },
+  rest: { ...THROUGH, flexGrow: 1, gap: SPACE.xs },
+  middle: { ...THROUGH, flexGrow: 1 },
+  beside: { flexBasis: 0, flexShrink: 1 },
+  stack: { ...COLUMN, flexShrink: 1, gap: SPACE.sm - 2 },
+  notices: { flexGrow: 0 },
+  bar: { ...COLUMN, height: SHUTTER_SIZE },
+  rail: { ...THROUGH, width: SHUTTER_SIZE },
 })

@@ -5,10 +5,8 @@ import type { ReactElement } from 'react'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
 import { Page } from '@/components/ui/page'
-import { strings } from '@/lib/strings'
+import { useStrings } from '@/hooks/use-strings'
 import { openPermissionSettings } from '@/stores/permissions'
-
-const text = strings.camera
 
 export function PermissionGate({
   missing,
@@ -17,6 +15,7 @@ export function PermissionGate({
   missing: 'camera' | 'microphone'
   onFilmSilently(): void
 }): ReactElement {
+  const { camera: text, common } = useStrings()
   const about =
     missing === 'camera'
       ? { icon: VideoOff, title: text.deniedTitle, message: text.deniedMessage }
@@ -24,11 +23,7 @@ export function PermissionGate({
   return (
     <Page>
       <EmptyState {...about}>
-        <Button
-          variant="primary"
-          label={strings.common.openSettings}
-          onPress={openPermissionSettings}
-        />
+        <Button variant="primary" label={common.openSettings} onPress={openPermissionSettings} />
         {missing === 'microphone' && <Button label={text.filmSilently} onPress={onFilmSilently} />}
         <Button label={text.close} onPress={router.back} />
       </EmptyState>

@@ -1,61 +1,67 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
-import { Touchable } from '@/components/ui/touchable'
 import { Text } from '@/components/ui/text'
-import { useSeconds } from '@/hooks/use-seconds'
-import { formatClock } from '@/lib/format'
-import { strings } from '@/lib/strings'
-import { RADIUS, SPACE, STAGE } from '@/lib/theme'
-import { now } from '@/lib/time'
+import { Touchable } from '@/components/ui/touchable'
+import { useStrings } from '@/hooks/use-strings'
+import { STAGE } from '@/lib/theme'
 import { useStudio } from '@/stores/studio'
 import { studio } from '@/studio'
 
+export const SHUTTER_SIZE = 80
+
 export function RecordButton(): ReactElement {
+  const { camera, common } = useStrings()
   const phase = useStudio(({ take }) => take.phase)
   const isReady = useStudio(({ camera }) => camera === 'ready')
-  const seconds = useSeconds(filmedMs, phase === 'recording')
-  const isFilming = phase === 'recording' || phase === 'stopping'
-  const label = isFilming ? strings.camera.finishRecording : strings.camera.record
+  const isWaiting = phase === 'countdown' || phase === 'preparing'
+  const label =
+    phase === 'idle' ? camera.record : isWaiting ? common.cancel : camera.finishRecording
+  const isFilming = phase !== 'idle' && !isWaiting
   return (
     <Touchable
       aria-label={label}
-      // The second tap of a double tap must not end the take that the first one began.
-      disabled={phase === 'recording' ? seconds < 1 : phase !== 'idle' || !isReady}
-      onPress={isFilming ? studio.finishRecording : studio.record}
-      style={styles.button}>
-      <View style={[styles.symbol, isFilming && styles.square]} />
-      <Text variant="label" maxFontSizeMultiplier={1.3} style={styles.text}>
-        {label}
-      </Text>
-      {isFilming && (
-        <Text
-          variant="clock"
-          testID="recording-time"
-          maxFontSizeMultiplier={1.3}
-          style={styles.text}>
-          {formatClock(seconds * 1000)}
+      disabled={phase === 'idle' ? !isReady : isFilming && phase !== 'recording'}
+      onPress={pressShutter}
+      style={[styles.ring, isFilming && styles.squareRing]}>
+      <View style={[styles.face, isWaiting && styles.unlit, isFilming && styles.squareFace]}>
+        <Text variant="label" allowFontScaling={false} style={styles.label}>
+          {label}
         </Text>
-      )}
+      </View>
     </Touchable>
   )
 }
 
-function filmedMs(): number {
-  const { take } = useStudio.getState()
-  return 'startedAt' in take ? now() - take.startedAt : 0
+/** Records, calls off the countdown, or finishes the take. */
+export function pressShutter(): void {
+  if (useStudio.getState().take.phase === 'idle') studio.record()
+  else void studio.finishRecording()
 }
 
 const styles = StyleSheet.create({
-  button: {
-    flexDirection: 'row',
-    alignItems: 'center',
+  ring: {
+    width: SHUTTER_SIZE,
+    height: SHUTTER_SIZE,
+    padding: 3,
+    borderRadius: SHUTTER_SIZE / 2,
+    borderWidth: 3,
+    borderColor: STAGE.current,
+    backgroundColor: STAGE.scrim,
+  },
+  squareRing: { borderRadius: 22 },
+  face: {
+    flex: 1,
     justifyContent: 'center',
-    gap: SPACE.sm,
-    minHeight: 52,
-    borderRadius: RADIUS,
+    borderRadius: SHUTTER_SIZE / 2,
     backgroundColor: STAGE.record,
   },
-  symbol: { width: 16, height: 16, borderRadius: 8, backgroundColor: STAGE.current },
-  square: { borderRadius: 2 },
-  text: { color: STAGE.current },
+  squareFace: { borderRadius: 16 },
+  unlit: { backgroundColor: 'transparent' },
+  label: {
+    fontSize: 13,
+    lineHeight: 16,
+    fontWeight: '600',
+    textAlign: 'center',
+    color: STAGE.current,
+  },
 })

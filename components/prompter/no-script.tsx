@@ -3,7 +3,7 @@ import ScrollText from 'lucide-react-native/icons/scroll-text'
 import type { ReactElement } from 'react'
 import { Button } from '@/components/ui/button'
 import { EmptyState } from '@/components/ui/empty-state'
-import { strings } from '@/lib/strings'
+import { useStrings } from '@/hooks/use-strings'
 import { useReading } from '@/stores/studio'
 
 export function useHasWords(): boolean {
@@ -11,6 +11,7 @@ export function useHasWords(): boolean {
 }
 
 export function NoScript(): ReactElement {
+  const strings = useStrings()
   const isWordless = useReading((reading) => reading.script !== null)
   const { noScriptTitle, noScriptMessage, noWordsTitle, noWordsMessage } = strings.prompter
   return (

@@ -1,81 +1,92 @@
 import type { ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
+import { useSampled } from './use-sampled'
 import { flex, Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
-import { strings } from '@/lib/strings'
+import { useStrings } from '@/hooks/use-strings'
+import type { Strings } from '@/lib/strings'
 import { PALETTES, SPACE } from '@/lib/theme'
-import { useReading, useStudio, type Reading } from '@/stores/studio'
+import { useReading, useStudio, type StudioSnapshot } from '@/stores/studio'
 
-/** Whether the app is listening and what it last heard, with sentence mode's progress. */
-export function StatusLine(): ReactElement {
-  const restingText = useReading(describe)
+/** Whether the app is listening and what it last heard, or else the state of the reading. */
+export function StatusLine({ whenIdle }: { whenIdle: string }): ReactElement {
+  const text = useStrings().prompter
+  const status = useStudio((snapshot) => describe(snapshot, text, whenIdle))
   const isBySentence = useReading((reading) => reading.mode === 'sentence')
-  const isListening = useStudio(({ voice }) => voice === 'listening')
+  if (status !== null) {
+    return (
+      <Text {...LINE} style={flex.shrink}>
+        {status}
+      </Text>
+    )
+  }
   return (
-    <View style={styles.status}>
-      {isBySentence && <SentenceProgress />}
-      <Row>
-        <View style={[styles.dot, isListening && styles.lit]} />
-        <Text
-          variant="note"
-          tone={isListening ? 'calm' : 'mutedText'}
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}
-          style={restingText ? flex.shrink : styles.whole}>
-          {restingText ?? (isListening ? strings.prompter.listening : strings.prompter.starting)}
+    <Row style={styles.listening}>
+      {isBySentence ? <SentenceProgress /> : <View style={styles.dot} />}
+      <View style={styles.heard}>
+        <Text {...LINE} aria-hidden>
+          {'\u00a0'}
         </Text>
-        {!restingText && (
-          <View style={styles.heard}>
-            <Heard />
-          </View>
-        )}
-      </Row>
-    </View>
+        <Heard />
+      </View>
+    </Row>
   )
 }
 
+const LINE = {
+  variant: 'note',
+  tone: 'text',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: 1.4,
+} as const
+
 function Heard(): ReactElement {
-  const heard = useStudio(({ heard }) => heard)
+  const { listening } = useStrings().prompter
+  const heard = useSampled(heardOf)
   return (
-    <Text
-      style={StyleSheet.absoluteFill}
-      variant="note"
-      testID="heard"
-      numberOfLines={1}
-      ellipsizeMode="head"
-      maxFontSizeMultiplier={1.4}>
-      {heard}
+    <Text {...LINE} testID="heard" ellipsizeMode="head" style={StyleSheet.absoluteFill}>
+      {heard || listening}
     </Text>
   )
 }
 
 function SentenceProgress(): ReactElement {
-  const percent = useReading((reading) => Math.round(reading.progress * 100))
+  const label = useStrings().prompter.progress
+  const percent = useSampled(percentOf)
   return (
-    <View
-      role="progressbar"
-      aria-label={strings.prompter.progress}
-      aria-valuenow={percent}
-      style={styles.track}>
+    <View role="progressbar" aria-label={label} aria-valuenow={percent} style={styles.track}>
       <View style={[styles.fill, { width: `${percent}%` }]} />
     </View>
   )
 }
 
-function describe({ state, mode, scrollCpm }: Reading): string | null {
-  if (state !== 'running') return strings.prompter[state === 'idle' ? 'ready' : state]
-  return mode === 'fixed' ? strings.prompter.scrolling(scrollCpm) : null
+/** Null while it listens. */
+function describe(
+  { reading: { state, mode, scrollCpm }, voice }: StudioSnapshot,
+  text: Strings['prompter'],
+  whenIdle: string
+): string | null {
+  if (state !== 'running') return state === 'idle' ? whenIdle : text[state]
+  if (mode === 'fixed') return text.scrolling(scrollCpm)
+  if (voice === 'listening') return null
+  return voice === 'slow' ? text.slow : text.starting
 }
 
-const { calm, edge, rule } = PALETTES.dark
+function heardOf({ heard }: StudioSnapshot): string {
+  return heard
+}
+
+function percentOf({ reading }: StudioSnapshot): number {
+  return Math.round(reading.progress * 100)
+}
+
+const { calm, edge } = PALETTES.dark
 
 const styles = StyleSheet.create({
-  status: { gap: SPACE.xs, paddingHorizontal: SPACE.xs },
-  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: edge },
-  lit: { backgroundColor: calm },
-  whole: { flexShrink: 0 },
-  // Its text is out of the flow, so that new words never lay the screen out again.
-  heard: { flex: 1, alignSelf: 'stretch' },
-  track: { height: 4, borderRadius: 2, backgroundColor: rule },
-  fill: { height: 4, borderRadius: 2, backgroundColor: calm },
+  listening: { flexGrow: 1, flexShrink: 1, gap: SPACE.sm - 2 },
+  dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: calm },
+  // The words are out of the flow, so that new ones never lay the screen out again.
+  heard: { width: 160, flexGrow: 1, flexShrink: 1 },
+  track: { width: 40, height: 6, borderRadius: 3, backgroundColor: edge },
+  fill: { height: 6, borderRadius: 3, backgroundColor: calm },
 })

@@ -4,12 +4,13 @@ import { Chip } from '@/components/ui/chip'
 import { flex, Row } from '@/components/ui/row'
 import { Sheet } from '@/components/ui/sheet'
 import { Text } from '@/components/ui/text'
-import { strings } from '@/lib/strings'
+import { useStrings } from '@/hooks/use-strings'
 import { terms } from '@/stores/terms'
 import { useStudio } from '@/stores/studio'
 import { studio } from '@/studio'
 
 export function SuggestionsSheet(): ReactElement | null {
+  const strings = useStrings()
   const suggestions = useStudio(({ suggestions }) => suggestions)
   const known = terms.useItems((list) => list.items)
   if (suggestions.length === 0) return null

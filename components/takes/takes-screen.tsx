@@ -1,38 +1,29 @@
+import { useIsFocused } from 'expo-router'
 import Film from 'lucide-react-native/icons/film'
 import { useState, type ReactElement } from 'react'
-import { describeTake } from './describe-take'
+import { TakeRow } from './take-row'
 import { TakeSheet } from './take-sheet'
-import { Chip } from '@/components/ui/chip'
 import { EmptyState } from '@/components/ui/empty-state'
-import { ListItem } from '@/components/ui/list-item'
 import { PageList } from '@/components/ui/page'
-import { strings } from '@/lib/strings'
+import { useStrings } from '@/hooks/use-strings'
 import { isKept, takes } from '@/stores/takes'
 
 export function TakesScreen(): ReactElement {
+  const text = useStrings().takes
   const kept = takes.useItems((list) => list.items).filter(isKept)
   const [openId, setOpenId] = useState<string | null>(null)
+  // A sheet lies above every screen, and this one waits while its subtitles are open.
+  const isFocused = useIsFocused()
   return (
     <>
       <PageList
         data={kept}
         ListEmptyComponent={
-          <EmptyState
-            icon={Film}
-            title={strings.takes.emptyTitle}
-            message={strings.takes.emptyMessage}
-          />
+          <EmptyState icon={Film} title={text.emptyTitle} message={text.emptyMessage} />
         }
-        renderItem={({ item }) => (
-          <ListItem
-            title={item.scriptTitle}
-            badge={item.state === 'interrupted' && <Chip label={strings.takes.interrupted} />}
-            note={describeTake(item)}
-            onPress={() => setOpenId(item.id)}
-          />
-        )}
+        renderItem={({ item }) => <TakeRow take={item} onPress={() => setOpenId(item.id)} />}
       />
-      {openId && <TakeSheet takeId={openId} onClose={() => setOpenId(null)} />}
+      {openId && isFocused && <TakeSheet takeId={openId} onClose={() => setOpenId(null)} />}
     </>
   )
 }

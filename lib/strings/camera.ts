@@ -5,13 +5,20 @@ const english = {
   record: 'Record',
   finishRecording: 'Finish recording',
   recordingMark: 'Recording',
+  recordingTime: 'Length of this take',
   rehearse: 'Rehearse',
   pauseReading: 'Pause reading',
   resumeReading: 'Resume reading',
   fullScreen: 'Full screen',
   exitFullScreen: 'Exit full screen',
   showControls: 'Show controls',
+  level: 'Microphone level',
+  atOwnPace: 'At your pace',
+  atCharacters: (count: string) => `At ${count} characters a minute`,
+  atWords: (count: string) => `At ${count} words a minute`,
   holdHint: 'Hold the phone the way the text reads.',
+  noSound: 'No sound',
+  noSoundMessage: 'Nothing is coming from the microphone.',
   deniedTitle: 'Camera access is off',
   deniedMessage:
     'The camera films you while the script shows over the preview. Allow it in settings to record a take.',
@@ -19,8 +26,7 @@ const english = {
   noMicrophoneMessage:
     'A take filmed now will have no sound, and the script will use fixed scroll.',
   filmSilently: 'Film without sound',
-  saving: (share: number) =>
-    share > 0 ? `Saving the take… ${Math.round(share * 100)}%` : 'Saving the take…',
+  saving: (done: number) => `Saving the take…${percent(done)}`,
   stalled: 'The recording does not seem to be growing.',
   reopen: 'Reopen camera',
   stops: {
@@ -38,4 +44,59 @@ const english = {
   keepRecording: 'Keep recording',
 }
 
-export const camera = translated(english, english)
+const hongKong: typeof english = {
+  close: '關閉相機',
+  record: '錄影',
+  finishRecording: '完成錄影',
+  recordingMark: '錄影中',
+  recordingTime: '片段長度',
+  rehearse: '綵排',
+  pauseReading: '暫停讀稿',
+  resumeReading: '繼續讀稿',
+  fullScreen: '全螢幕',
+  exitFullScreen: '退出全螢幕',
+  showControls: '顯示按鈕',
+  level: '咪高風音量',
+  atOwnPace: '按你的語速估算',
+  atCharacters: (count) => `以每分鐘 ${count} 字估算`,
+  atWords: (count) => `以每分鐘 ${count} 個英文字估算`,
+  holdHint: '請按文字的方向擺放手機。',
+  noSound: '沒有聲音',
+  noSoundMessage: '咪高風收不到任何聲音。',
+  deniedTitle: '未開啟相機權限',
+  deniedMessage: '相機會拍攝你，講稿則顯示在預覽畫面上。請在設定中允許使用相機，才可錄影。',
+  noMicrophoneTitle: '未開啟咪高風權限',
+  noMicrophoneMessage: '現在錄影會沒有聲音，講稿亦會定速捲動。',
+  filmSilently: '不收音錄影',
+  saving: (done) => `正在儲存片段…${percent(done)}`,
+  stalled: '錄影似乎停頓了。',
+  reopen: '重新開啟相機',
+  stops: {
+    'segment-saved': '錄影已停止，片段已儲存',
+    'nothing-saved': '錄影停止時尚未拍到可播放的內容，片段已捨棄。',
+    'left-for-later': '暫時無法儲存這段錄影。下次開啟應用程式時，會救回可播放的部分。',
+    'storage-full': '儲存空間已滿。錄影已停止，已拍攝的部分已保留。',
+    'camera-failed': '無法啟動相機，可能有其他應用程式正在使用。',
+    closed: '離開應用程式期間，相機已關閉。',
+  },
+  leaveTitle: '要完成這段錄影嗎？',
+  leaveMessage: '離開會停止錄影，片段會保留。',
+  leave: '儲存並離開',
+  keepRecording: '繼續錄影',
+}
+
+export const camera = translated(english, hongKong, {
+  rehearse: '彩排',
+  exitFullScreen: '結束全螢幕',
+  level: '麥克風音量',
+  atOwnPace: '依你的語速估算',
+  atWords: (count) => `以每分鐘 ${count} 個單字估算`,
+  holdHint: '請依文字的方向擺放手機。',
+  noSoundMessage: '麥克風收不到任何聲音。',
+  noMicrophoneTitle: '未開啟麥克風權限',
+  noMicrophoneMessage: '現在錄影會沒有聲音，講稿也會定速捲動。',
+})
+
+function percent(done: number): string {
+  return done > 0 ? ` ${Math.round(done * 100)}%` : ''
+}

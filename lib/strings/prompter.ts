@@ -1,6 +1,14 @@
 import { translated } from './translated'
 import { formatCount } from '@/lib/format'
 
+const PHRASES = {
+  'zh-HK': { reread: '再嚟過', back: '上一句' },
+  'zh-TW': { reread: '再來一次', back: '上一句' },
+  'en-US': { reread: 'take two', back: 'previous sentence' },
+}
+
+type Spoken = keyof typeof PHRASES
+
 const english = {
   noScriptTitle: 'No current script',
   noScriptMessage: 'Choose a script in the Library, or create one.',
@@ -14,21 +22,28 @@ const english = {
   reread: 'Reread',
   finish: 'Finish',
   startOver: 'Start over',
+  editSentence: 'Edit sentence',
   camera: 'Camera',
   elapsed: 'Elapsed time',
+  runsFor: (clock: string) => `About ${clock}`,
+  left: (clock: string) => `≈${clock} left`,
+  startingIn: (seconds: number) => `Starting in ${seconds}`,
   readingSettings: 'Reading settings',
   continueHere: 'Continue from here',
   progress: 'Progress through this sentence',
   ready: 'Tap a sentence to start from it.',
   paused: 'Paused',
   finished: 'Finished',
-  scrolling: (cpm: number) => `Scrolling at ${formatCount(cpm)} characters a minute`,
+  scrolling: (cpm: number) => `${formatCount(cpm)} characters a minute`,
   starting: 'Starting to listen…',
   slow: 'Speech recognition is slow to start…',
   interrupted: 'Paused by a call, an alarm or another app',
   languageSwitched: (language: string) =>
     `Recognition language changed to ${language}, to fit this script.`,
   listening: 'Listening',
+  commandsTip: (spoken: Spoken) =>
+    `Fluffed a line? Say “${PHRASES[spoken].reread}” to reread it, or “${PHRASES[spoken].back}” to go back.`,
+  gotIt: 'Got it',
   voiceUnavailable: 'Voice follow unavailable — using fixed scroll',
   obstacles: {
     denied: 'Microphone or speech permission is off, so the script uses fixed scroll.',
@@ -51,4 +66,70 @@ const english = {
   added: 'Added',
 }
 
-export const prompter = translated(english, english)
+const hongKong: typeof english = {
+  noScriptTitle: '尚未選定講稿',
+  noScriptMessage: '請在稿件庫選擇或新增一份講稿。',
+  noWordsTitle: '沒有可讀的內容',
+  noWordsMessage: '這份講稿除了［備註］之外沒有文字，請到稿件庫加入內容。',
+  script: '講稿',
+  start: '開始',
+  pause: '暫停',
+  resume: '繼續',
+  back: '上一句',
+  reread: '重讀',
+  finish: '完成',
+  startOver: '從頭開始',
+  editSentence: '修改這一句',
+  camera: '相機',
+  elapsed: '已用時間',
+  runsFor: (clock) => `約 ${clock}`,
+  left: (clock) => `約剩 ${clock}`,
+  startingIn: (seconds) => `${seconds} 秒後開始`,
+  readingSettings: '閱讀設定',
+  continueHere: '從這裏繼續',
+  progress: '這一句的進度',
+  ready: '點按任何一句，即可由該句開始。',
+  paused: '已暫停',
+  finished: '已完成',
+  scrolling: (cpm) => `每分鐘 ${formatCount(cpm)} 字`,
+  starting: '準備聆聽…',
+  slow: '語音辨識啟動較慢…',
+  interrupted: '因來電、鬧鐘或其他應用程式而暫停',
+  languageSwitched: (language) => `已配合這份講稿，將辨識語言改為${language}。`,
+  listening: '聆聽中',
+  commandsTip: (spoken) =>
+    `讀錯了？說「${PHRASES[spoken].reread}」即可重讀，說「${PHRASES[spoken].back}」可退回一句。`,
+  gotIt: '知道了',
+  voiceUnavailable: '無法使用語音跟隨，已改用定速捲動',
+  obstacles: {
+    denied: '未開啟咪高風或語音辨識權限，講稿會定速捲動。',
+    'service-off': '語音服務拒絕啟動，請檢查是否已開啟聽寫功能。',
+    network: '無法連接語音服務，請檢查網絡。',
+    language: '這部裝置不支援這種語言的語音辨識。',
+    unavailable: '語音辨識沒有回應，或這部裝置沒有此功能。',
+    busy: '語音辨識無法使用咪高風。',
+    'android-12-recording': 'Android 12 或更舊版本無法在錄製時辨識語音，講稿會定速捲動。',
+    'off-while-filming': '錄影時的語音跟隨已關閉。',
+    'fixed-chosen': '正在使用定速捲動。',
+  },
+  tryVoice: '再試語音跟隨',
+  silence: '已有一段時間沒有聽到聲音。',
+  useFixed: '改用定速捲動',
+  suggestionsTitle: '要記住這些字詞嗎？',
+  suggestionsMessage: '加入修正後，下次的跟隨和字幕會更準確。',
+  suggestion: (heard, text) => `聽到「${heard}」，講稿是「${text}」`,
+  added: '已加入',
+}
+
+export const prompter = translated(english, hongKong, {
+  continueHere: '從這裡繼續',
+  ready: '點一下任何一句，就能從該句開始。',
+  commandsTip: (spoken) =>
+    `唸錯了？說「${PHRASES[spoken].reread}」就能重讀，說「${PHRASES[spoken].back}」可退回一句。`,
+  obstacles: {
+    ...hongKong.obstacles,
+    denied: '未開啟麥克風或語音辨識權限，講稿會定速捲動。',
+    network: '無法連線到語音服務，請檢查網路。',
+    busy: '語音辨識無法使用麥克風。',
+  },
+})

@@ -7,6 +7,8 @@ const english = {
   emptyTitle: 'No reference audio yet',
   emptyMessage: 'Turn on “Record reference audio” in the Prompter, then start reading.',
   note: 'One recording is kept. A new one replaces it, so share this one first if you need it.',
+  part: (number: number) => `Part ${number}`,
+  inParts: 'It was interrupted, and went on in a further part each time.',
   play: 'Play',
   stop: 'Stop',
   replaceTitle: 'Replace the reference audio?',
@@ -22,4 +24,32 @@ const english = {
   deleteMessage: 'This cannot be undone.',
 }
 
-export const reference = translated(english, english)
+const hongKong: typeof english = {
+  title: '參考錄音',
+  record: '錄製參考錄音',
+  recording: '正在錄音',
+  emptyTitle: '尚未有參考錄音',
+  emptyMessage: '在提詞器開啟「錄製參考錄音」，然後開始讀稿。',
+  note: '只會保留一個錄音。新錄音會取代它，如有需要請先分享。',
+  part: (number) => `第 ${number} 段`,
+  inParts: '錄音曾經中斷，每次繼續都會另存一段。',
+  play: '播放',
+  stop: '停止',
+  replaceTitle: '要取代參考錄音嗎？',
+  replaceMessage: '新錄音會取代現有的錄音，如有需要請先分享。',
+  replace: '取代',
+  keep: '保留舊錄音',
+  saved: '已儲存參考錄音',
+  recovered: '已救回中斷的參考錄音。',
+  lostInCrash: '有一段參考錄音中斷了，無法播放。之前的錄音仍然保留。',
+  failed: '無法錄製參考錄音。之前的錄音仍然保留。',
+  needsMicrophone: '參考錄音需要咪高風權限。',
+  deleteTitle: '要刪除參考錄音嗎？',
+  deleteMessage: '刪除後無法還原。',
+}
+
+export const reference = translated(english, hongKong, {
+  emptyTitle: '還沒有參考錄音',
+  needsMicrophone: '參考錄音需要麥克風權限。',
+  deleteMessage: '刪除後無法復原。',
+})
