@@ -1,13 +1,15 @@
 import type { AlignedMatch, Alignment } from './alignment'
-import { extendChains, originAt, rate, type Link } from './chains'
+import { extendChains, rate } from './chains'
 import type { Unit } from './language'
+import { originAt, type Link } from './link'
 import { findMatches, HEARD_MEMORY } from './matches'
+import { findNearSounds } from './near-sounds'
 import { scopeAround } from './scope'
 import type { ScriptIndex, Wordings } from './script-index'
 import type { Token } from '@/lib/script/tokens'
 import { EMPTY_TRANSCRIPT, restatedCount, revise } from '@/lib/speech/transcript'
 
-const LONG_RESULT = 32
+const KEPT_LINKS = 64
 const PLAIN_RULE_TOKENS = 12
 
 /** After `count` tokens of the utterance, the reader was put at `position`. */
@@ -34,31 +36,19 @@ export class Aligner {
     this.carried = heard.length
   }
 
+  /** Tokens heard since the reading began. */
+  get heardCount(): number {
+    return this.closedCount + this.transcript.tokens.length
+  }
+
   /** Returns the likeliest accounts of where the reader is, best first. */
-  align(text: string, corrections: Wordings, cursor: number): Link[] {
+  align(text: string, corrections: Wordings): Link[] {
     const next = revise(this.transcript, text)
     const { tokens } = next
     const shared = Math.min(next.shared, this.relocateRestart(tokens))
     this.transcript = next
-    this.history.length = shared + 1
-    this.heard.length = this.carried + shared
-
-    for (let at = shared; at < tokens.length; at++) {
-      this.heard.push(this.index.language.unitOf(tokens[at]))
-      // A long result can carry the reader out of the cursor's window before the cursor moves.
-      const links = this.linksAfter(at)
-      const centre = at - shared > LONG_RESULT ? links[0].position : cursor
-      const scope = scopeAround(centre, links, this.closedCount + at)
-      const matches = findMatches(this.index, corrections, this.heard, scope)
-      this.history.push(
-        extendChains(this.index, links, matches, {
-          heardCount: this.closedCount + at + 1,
-          pausedAt: this.closedCount,
-          cursor,
-        })
-      )
-    }
-    return rate(this.linksAfter(tokens.length), this.closedCount + tokens.length)
+    this.alignFrom(shared, corrections)
+    return rate(this.index, this.linksAfter(tokens.length), this.heardCount)
   }
 
   /** Starts again from a position. What has been heard keeps its matches, but leads nowhere. */
@@ -68,10 +58,18 @@ export class Aligner {
     this.restarts = [...this.restarts.filter((other) => other.count < count), { count, position }]
   }
 
+  /** Moves the last restart to after all that has been heard, which was said before it. */
+  postponeRestart(position: number, corrections: Wordings): void {
+    const last = this.restarts.pop()
+    if (last) this.alignFrom(last.count, corrections)
+    this.restartAt(position)
+  }
+
   /** The aligner of the utterance after this one. */
   next(): Aligner {
     const count = this.transcript.tokens.length
     const heard = this.heard.slice(-HEARD_MEMORY)
+    this.forgetOldLinks()
     return new Aligner(this.index, this.linksAfter(count), heard, this.closedCount + count)
   }
 
@@ -79,7 +77,7 @@ export class Aligner {
   trace(heardFrom: number): Omit<Alignment, 'command'> {
     const { text, tokens } = this.transcript
     const bestAfter = (count: number): Link =>
-      rate(this.history[count], this.closedCount + count)[0]
+      rate(this.index, this.history[count], this.closedCount + count)[0]
     const matches: AlignedMatch[] = []
     let link = bestAfter(tokens.length)
     for (let heardTo; (heardTo = link.heardCount - this.closedCount) > heardFrom;) {
@@ -109,9 +107,39 @@ export class Aligner {
     return Math.max(0, link.heardCount - this.closedCount)
   }
 
+  private alignFrom(shared: number, corrections: Wordings): void {
+    const { index, heard, history, closedCount: pausedAt } = this
+    const { tokens } = this.transcript
+    history.length = shared + 1
+    heard.length = this.carried + shared
+    for (let at = shared; at < tokens.length; at++) {
+      const heardBefore = pausedAt + at
+      const links = rate(index, this.linksAfter(at), heardBefore)
+      heard.push(index.language.unitOf(tokens[at]))
+      const matches = findMatches(
+        index,
+        corrections,
+        heard,
+        scopeAround(links, heardBefore)
+      ).concat(findNearSounds(index, heard, links[0], heardBefore - links[0].heardCount))
+      history.push(extendChains(index, links, matches, { heardCount: heardBefore + 1, pausedAt }))
+    }
+  }
+
+  /** Cuts the chains, so that an hour of reading holds no more memory than a minute. */
+  private forgetOldLinks(): void {
+    for (let link of this.history[0]) {
+      for (let kept = 0; link.previous && kept < KEPT_LINKS; kept++) link = link.previous
+      link.previous = null
+    }
+  }
+
   private linksAfter(count: number): Link[] {
     const restart = this.restarts.findLast((other) => other.count === count)
-    return restart ? [originAt(restart.position, this.closedCount + count)] : this.history[count]
+    const links = this.history[count]
+    return restart
+      ? [originAt(restart.position, this.closedCount + count, links[0].looseness)]
+      : links
   }
 
   /** Returns how many leading tokens keep their links. */

@@ -1,4 +1,4 @@
-import type { Link } from './chains'
+import type { Link } from './link'
 import type { ScriptIndex } from './script-index'
 
 const MAX_MISHEARD = 12
@@ -21,11 +21,13 @@ export class Coverage {
   /** Credits a match, and the gap before it if about that much was spoken but misheard. */
   add({ match, previous, inStep, heardCount }: Link): void {
     if (!match || !previous) return
-    const passed = match.from - previous.position
+    const { requiredBefore } = this.index.script
+    const passed = requiredBefore[match.from] - requiredBefore[previous.position]
     const unmatched = heardCount - match.length - previous.heardCount
     const wasMisheard =
       unmatched * 2 >= passed && (inStep || (unmatched <= passed * 2 && passed <= MAX_MISHEARD))
-    const wasSwallowed = inStep && previous.match && passed - unmatched <= MAX_SWALLOWED
+    const wasSwallowed =
+      previous.match && (inStep || unmatched === 0) && passed - unmatched <= MAX_SWALLOWED
     const gap = wasMisheard ? SPOKEN : wasSwallowed ? SWALLOWED : UNREAD
     for (let at = previous.position; at < match.from; at++) {
       this.credit[at] = Math.max(this.credit[at], gap)
@@ -34,20 +36,23 @@ export class Coverage {
     this.furthest = Math.max(this.furthest, match.to)
   }
 
-  clearFrom(position: number): void {
+  /** The reader has been put here: the sentence so far counts as read, and nothing after it. */
+  restartAt(position: number): void {
+    const { sentences, sentenceAt } = this.index.script
     this.credit.fill(UNREAD, position, this.furthest)
-    this.furthest = Math.min(this.furthest, position)
+    this.credit.fill(SPOKEN, sentences[sentenceAt[position]]?.from, position)
+    this.furthest = position
   }
 
-  /** The credited share of a sentence. Swallowed words count once the reader has left it. */
-  shareOf(sentenceIndex: number): number {
-    const { sizeBefore, script } = this.index
+  /** The credited fraction of a sentence. Swallowed words count once the reader has left it. */
+  fractionOf(sentenceIndex: number): number {
+    const { requiredSizeBefore, script } = this.index
     const { from, to } = script.sentences[sentenceIndex]
     const least = this.furthest > to ? SWALLOWED : SPOKEN
     let credited = 0
     for (let at = from; at < Math.min(to, this.furthest); at++) {
-      if (this.credit[at] >= least) credited += sizeBefore[at + 1] - sizeBefore[at]
+      if (this.credit[at] >= least) credited += requiredSizeBefore[at + 1] - requiredSizeBefore[at]
     }
-    return credited / (sizeBefore[to] - sizeBefore[from])
+    return credited / (requiredSizeBefore[to] - requiredSizeBefore[from])
   }
 }

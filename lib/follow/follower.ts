@@ -1,46 +1,53 @@
 import { Aligner } from './aligner'
-import type { Alignment } from './alignment'
-import { oddsAtOrPast, originAt, type Link } from './chains'
+import type { Alignment, SpokenCommand } from './alignment'
+import { Commands } from './commands'
 import { Coverage } from './coverage'
+import { ENDING_TOKENS, hasReadThrough, hasTrailedOff } from './ending'
+import { originAt, type Link } from './link'
 import { Mishearings, type Suggestion } from './mishearings'
-import { WINDOW_AHEAD } from './scope'
 import type { ScriptIndex } from './script-index'
 import { TermHelp } from './term-help'
-import { TUNING } from './tuning'
-import { clamp } from '@/lib/collections'
+import { LEEWAY, Tracker } from './tracker'
 import type { TermInput } from '@/lib/model'
 
-const MIN_MATCH = 4
-const MIN_MATCH_WITH_TERM = 3
-/** A reader this few tokens short of a position is as good as there. */
-const LEEWAY = 3
-const KEPT_LINKS = 64
+/** What the state of the reading allows speech to do. */
+export type Listening = {
+  takesCommands: boolean
+  /** Whether words said before the last restart may still be on their way. */
+  expectsLateWords: boolean
+}
 
-/** Tells where in the script the reader was last heard. Positions count tokens. */
+/** Tells where in the script the reader is now. Positions count tokens. */
 export class Follower {
   readonly coverage: Coverage
-  private aligner: Aligner
+  termHelp: TermHelp
+  /** The command that the latest utterance is, so far. */
+  command: SpokenCommand | null = null
+  private readonly tracker: Tracker
+  private readonly commands: Commands
   private readonly mishearings: Mishearings
   private readonly credited = new WeakSet<Link>()
-  private asWritten = new Set<number>()
-  termHelp: TermHelp
-  private closed: Aligner | null = null
-  private best: Link | null = null
-  private isOverhearing = false
+  private aligner: Aligner
+  private closed: Aligner
   private isOpen = false
+  private isOverhearing = false
+  private best: Link | null = null
+  /** The reader's position when the utterance began. */
+  private openedAt = 0
+  /** Where the last restart took the reader from, until they are heard at the new place. */
+  private interrupted: { position: number; heardCount: number } | null = null
 
   constructor(
     readonly index: ScriptIndex,
     terms: readonly TermInput[]
   ) {
     this.aligner = new Aligner(index)
+    this.closed = new Aligner(index)
+    this.tracker = new Tracker(index)
+    this.commands = new Commands(index)
     this.coverage = new Coverage(index)
     this.mishearings = new Mishearings(index)
     this.termHelp = new TermHelp(index, terms)
-  }
-
-  get hints(): string[] {
-    return this.termHelp.hints
   }
 
   setTerms(terms: readonly TermInput[]): void {
@@ -48,95 +55,98 @@ export class Follower {
   }
 
   /** Takes the utterance so far. Returns the reader's position, or null when it is in doubt. */
-  hear(text: string, cursor: number): number | null {
-    if (this.isOverhearing) this.aligner.restartAt(cursor)
+  hear(text: string, { takesCommands, expectsLateWords }: Listening): number | null {
+    const { aligner, tracker, termHelp } = this
+    if (this.isOverhearing) aligner.restartAt(tracker.position)
     this.isOverhearing = false
-    this.isOpen = true
-    const links = this.aligner.align(text, this.termHelp.corrections, cursor)
+    const links = this.align(text)
     this.best = links[0]
-    const link =
-      links.find((ahead) => ahead.position > cursor && this.isSure(ahead, links, cursor)) ??
-      (links[0].position <= cursor && this.isLongEnough(links[0], cursor) ? links[0] : null)
+    if (takesCommands) this.command = this.commands.find(aligner.transcript.tokens, this.openedAt)
+    if (this.command) return null
+    if (expectsLateWords && this.isLate(links)) {
+      aligner.postponeRestart(tracker.position, termHelp.corrections)
+      this.best = null
+      return null
+    }
+    const link = tracker.follow(links, aligner, termHelp)
     if (!link) return null
+    this.interrupted = null
     this.credit(link)
-    return link.position
+    return tracker.position
   }
 
-  /** Takes speech that must not move the cursor, now or when the recogniser sends it again. */
-  overhear(text: string, cursor: number): void {
-    this.isOpen = true
+  /** Takes speech that must not move the reader, now or when the recogniser sends it again. */
+  overhear(text: string): void {
     this.isOverhearing = true
-    this.aligner.align(text, this.termHelp.corrections, cursor)
+    this.align(text)
     this.best = null
   }
 
-  /** The latest utterance, open or just closed. `heardFrom` spares tracing a long one whole. */
-  alignment(heardFrom = 0): Alignment {
-    const aligner = this.isOpen ? this.aligner : (this.closed ?? this.aligner)
-    return { ...aligner.trace(heardFrom), command: null }
-  }
-
-  /** Aligns any text as if it were read from this position. It moves nothing. */
-  alignFrom(position: number, text: string): Alignment {
-    const aligner = new Aligner(this.index, [originAt(position, 0)])
-    aligner.align(text, this.termHelp.corrections, position)
-    return { ...aligner.trace(0), command: null }
-  }
-
-  /** Ends the utterance, and returns it with the corrections applied. */
-  closeUtterance(): string {
-    const { text, tokens } = this.aligner.transcript
-    const wording = this.termHelp.correct(text, tokens, this.asWritten)
+  closeUtterance(): void {
     this.mishearings.collect(this.best, this.aligner)
     this.closed = this.aligner
     this.aligner = this.aligner.next()
     this.isOpen = false
-    this.asWritten = new Set()
-    forgetOldLinks(this.best, this.closed)
-    return wording
   }
 
   /** The reader has been put at this position; nothing heard so far may move them from it. */
   restartAt(position: number): void {
-    this.mishearings.collect(this.best, this.aligner)
-    this.aligner.restartAt(position)
-    this.coverage.clearFrom(position)
+    const { aligner, tracker } = this
+    this.mishearings.collect(this.best, aligner)
+    // Several presses in a row all interrupt the same words.
+    this.interrupted ??= { position: tracker.position, heardCount: aligner.heardCount }
+    aligner.restartAt(position)
+    tracker.restartAt(position, aligner.heardCount)
+    this.coverage.restartAt(position)
     this.best = null
+  }
+
+  /** The latest utterance, open or just closed. */
+  alignment(heardFrom: number): Alignment {
+    return { ...this.latest.trace(heardFrom), command: this.command }
+  }
+
+  /** Aligns any text as if it were read from this position. It moves nothing. */
+  alignFrom(position: number, text: string): Alignment {
+    const aligner = new Aligner(this.index, [originAt(position, 0, this.best?.looseness)])
+    aligner.align(text, this.termHelp.corrections)
+    return { ...aligner.trace(0), command: null }
+  }
+
+  /** Whether the reader is done with the script. Silence settles an end that is in doubt. */
+  hasEnded(isSilent: boolean): boolean {
+    const { index, tracker, latest } = this
+    if (!isSilent && tracker.position < index.script.requiredEnd) return false
+    const alignment = this.alignment(latest.transcript.tokens.length - ENDING_TOKENS)
+    const unmatched = Math.max(0, this.aligner.heardCount - tracker.heardCount)
+    return isSilent
+      ? hasTrailedOff(index, alignment, tracker.position, unmatched)
+      : (alignment.matches.at(-1)?.to ?? 0) >= tracker.position && hasReadThrough(index, alignment)
   }
 
   suggestions(): Suggestion[] {
     return this.mishearings.suggest()
   }
 
-  private isSure(link: Link, links: Link[], cursor: number): boolean {
-    if (!this.isLongEnough(link, cursor)) return false
-    const distance = link.position - cursor
-    const needed =
-      clamp(TUNING.caution * Math.log(distance / TUNING.easyStep), 0, TUNING.maxCaution) +
-      (distance > WINDOW_AHEAD ? TUNING.farCaution : 0)
-    const odds = oddsAtOrPast(links, link.position - Math.min(LEEWAY, distance - 1))
-    return odds >= needed || this.meetsPlainRule(link, links, cursor)
+  private get latest(): Aligner {
+    return this.isOpen ? this.aligner : this.closed
   }
 
-  /** The spec's rule is the floor: a match in its window needs no odds if nothing speaks against it. */
-  private meetsPlainRule(link: Link, links: Link[], cursor: number): boolean {
-    const { sizeBefore } = this.index
-    return (
-      sizeBefore[link.position] - sizeBefore[cursor] <= WINDOW_AHEAD &&
-      link === links.find((other) => this.aligner.endOf(other) > 0) &&
-      this.aligner.isVerbatim(link.position, cursor)
-    )
+  private align(text: string): Link[] {
+    if (!this.isOpen) this.openedAt = this.tracker.position
+    this.isOpen = true
+    this.command = null
+    return this.aligner.align(text, this.termHelp.corrections)
   }
 
-  /** The spec's threshold: four characters, three in a term, or a whole shorter sentence. */
-  private isLongEnough({ match, position, support, runStart }: Link, cursor: number): boolean {
-    if (!match) return false
-    if (support >= MIN_MATCH) return true
-    const recent = Math.max(runStart, position - MIN_MATCH_WITH_TERM)
-    if (support >= MIN_MATCH_WITH_TERM && this.termHelp.overlapsTerm(recent, position)) return true
-    const { script, sizeBefore } = this.index
-    const { from, to } = script.sentences[script.sentenceAt[cursor]]
-    return position === to && runStart <= from && support >= sizeBefore[to] - sizeBefore[from]
+  /** Late words go on from where the reader was, and could not have come from the new place yet. */
+  private isLate(links: Link[]): boolean {
+    const position = links.find((link) => link.match)?.position
+    if (!this.interrupted || position === undefined) return false
+    const heard = this.aligner.heardCount - this.interrupted.heardCount
+    const reaches = (from: number, leeway: number): boolean =>
+      position >= from - leeway && position <= from + heard + leeway
+    return reaches(this.interrupted.position, LEEWAY) && !reaches(this.tracker.position, 0)
   }
 
   private credit(last: Link): void {
@@ -147,17 +157,6 @@ export class Follower {
     for (const link of unseen.reverse()) {
       this.credited.add(link)
       this.coverage.add(link)
-      if (link.match?.kind !== 'exact') continue
-      const end = this.aligner.endOf(link)
-      for (let at = end - link.match.length; at < end; at++) this.asWritten.add(at)
     }
   }
-}
-
-/** Cuts the chain, so that an hour of reading holds no more memory than a minute. */
-function forgetOldLinks(last: Link | null, closed: Aligner): void {
-  let link = last
-  while (link && closed.endOf(link) > 0) link = link.previous
-  for (let kept = 0; link && kept < KEPT_LINKS; kept++) link = link.previous
-  if (link) link.previous = null
 }

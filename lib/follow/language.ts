@@ -1,6 +1,7 @@
 import { doubleMetaphone } from 'double-metaphone'
 import { DIGIT_VALUES, HAN_DIGITS } from './chinese-numbers'
 import { commonWordsOf } from './common-words'
+import { phonesOfSyllable, phonesOfWord } from './phones'
 import { addTo } from '@/lib/collections'
 import type { Locale } from '@/lib/model'
 import type { Token } from '@/lib/script/tokens'
@@ -9,6 +10,8 @@ import type { Token } from '@/lib/script/tokens'
 export type Unit = {
   key: string
   sounds: readonly string[]
+  /** Its sound in broad classes, one letter each. */
+  phones: string
   isWord: boolean
   /** Its place among the language's commonest tokens, from 1, or infinity. */
   rank: number
@@ -26,11 +29,10 @@ const NUMERAL_FORMS: Table = Object.fromEntries(
 )
 const WORD_SOUND_LENGTH = 4
 
-let loaded: Language | null = null
+const loaded: Partial<Record<Locale, Language>> = {}
 
 export function loadLanguage(locale: Locale): Language {
-  if (loaded?.locale !== locale) loaded = createLanguage(locale)
-  return loaded
+  return (loaded[locale] ??= createLanguage(locale))
 }
 
 function createLanguage(locale: Locale): Language {
@@ -47,10 +49,12 @@ function createLanguage(locale: Locale): Language {
     const key = fold(written)
     const rank = commonest.indexOf(key) + 1 || Infinity
     if (isWord) {
-      const sound = doubleMetaphone(key)[0].slice(0, WORD_SOUND_LENGTH)
-      return { key, isWord, rank, sounds: sound.length > 1 ? [sound] : [] }
+      const [code] = doubleMetaphone(key)
+      const sounds = code.length > 1 ? [code.slice(0, WORD_SOUND_LENGTH)] : []
+      return { key, isWord, rank, sounds, phones: phonesOfWord(code) }
     }
-    return { key, isWord, rank, sounds: readings.get(formOf(written)) ?? readings.get(key) ?? [] }
+    const sounds = readings.get(formOf(written)) ?? readings.get(key) ?? []
+    return { key, isWord, rank, sounds, phones: sounds[0] ? phonesOfSyllable(sounds[0]) : '' }
   }
 
   return {

@@ -7,11 +7,12 @@ import { countBelow } from '@/lib/collections'
 /** A stretch of the script that the last `length` heard tokens may stand for. */
 export type Match = Stretch & {
   length: number
-  kind: 'exact' | 'sound' | 'reworded' | 'corrected'
+  kind: 'exact' | 'sound' | 'near' | 'reworded' | 'corrected'
   evidence: number
 }
 
 export const HEARD_MEMORY = 100
+const COMMON_SHIFT = 25
 const FAR_MATCHES = 3
 const MAX_JOINED_WORDS = 4
 
@@ -82,12 +83,13 @@ export function findMatches(
 /** A token says more the rarer it is: in the window, in recent speech and in the language. */
 function worthIn({ window }: Scope, heard: Unit[]): (occurrences: number) => number {
   const unit = heard[heard.length - 1]
-  let byChance = TUNING.smoothing + TUNING.commonWeight / (unit.rank + TUNING.commonShift)
+  let byChance = TUNING.smoothing + TUNING.commonWeight / (unit.rank + COMMON_SHIFT)
   for (let at = Math.max(0, heard.length - HEARD_MEMORY); at < heard.length - 1; at++) {
     if (heard[at] === unit) byChance += TUNING.heardWeight
   }
   const scale = WINDOW / (window.to - window.from)
-  return (occurrences) => TUNING.rarity * Math.log(1 + WINDOW / (occurrences * scale + byChance))
+  const weight = TUNING.rarity * (unit.isWord ? TUNING.wordWeight : 1)
+  return (occurrences) => weight * Math.log(1 + WINDOW / (occurrences * scale + byChance))
 }
 
 /** The nearest of a pair's places on each side, beyond the reach of single tokens. */

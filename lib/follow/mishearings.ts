@@ -1,5 +1,5 @@
 import type { Aligner } from './aligner'
-import type { Link } from './chains'
+import type { Link } from './link'
 import { commonWordsOf } from './common-words'
 import { findText, type ScriptIndex, type Stretch } from './script-index'
 import { spokenFormsOf } from './spoken-forms'
@@ -30,7 +30,8 @@ export class Mishearings {
         after = link
       }
       // An aside, a skip, or a wording that is already known, is no mishearing.
-      if (!link.inStep || (link.match.kind !== 'exact' && link.match.kind !== 'sound')) after = null
+      if (!link.inStep || link.match.kind === 'reworded' || link.match.kind === 'corrected')
+        after = null
     }
   }
 

@@ -1,4 +1,4 @@
-import type { Link } from './chains'
+import type { Link } from './link'
 import type { Stretch } from './script-index'
 import { TUNING } from './tuning'
 import { countBelow } from '@/lib/collections'
@@ -7,42 +7,43 @@ import { countBelow } from '@/lib/collections'
 export type Scope = {
   centre: number
   window: Stretch
-  /** Just after the likeliest place beyond the window. */
-  lead: Stretch | null
+  /** Just after the likeliest other place beyond the window, and the place last jumped from. */
+  leads: Stretch[]
   /** Whether the reader may have leapt, since the last token was not read in step. */
   isSearching: boolean
 }
 
-const WINDOW_BEHIND = 60
+const WINDOW_BEHIND = 80
 export const WINDOW_AHEAD = 200
 export const WINDOW = WINDOW_BEHIND + WINDOW_AHEAD
 const LEAD_WINDOW = 8
 const SETTLED_SUPPORT = 4
 
 /** `links` are the chains after `heardCount` tokens, best first. */
-export function scopeAround(centre: number, links: Link[], heardCount: number): Scope {
+export function scopeAround(links: Link[], heardCount: number): Scope {
   const [best] = links
+  const centre = best.position
   const isSearching = best.heardCount < heardCount || best.support < SETTLED_SUPPORT
   // A reader who paraphrases leaves few exact pairs to be found by, so the window grows instead.
-  const end = centre + WINDOW_AHEAD + (isSearching ? TUNING.widening * best.looseness : 0)
-  const lead = links.find((link) => link.position >= end)
-  return {
-    centre,
-    window: { from: centre - WINDOW_BEHIND, to: end },
-    lead: lead ? { from: lead.position, to: lead.position + LEAD_WINDOW } : null,
-    isSearching,
-  }
+  const to = centre + WINDOW_AHEAD + (isSearching ? TUNING.widening * best.looseness : 0)
+  const from = centre - WINDOW_BEHIND
+  const isBeyond = (position: number): boolean => position < from || position >= to
+  const lead = links.find((link) => isBeyond(link.position))?.position ?? centre
+  const leads = [lead, best.left]
+    .filter(isBeyond)
+    .map((start) => ({ from: start, to: start + LEAD_WINDOW }))
+  return { centre, window: { from, to }, leads, isSearching }
 }
 
 /** The items of an ordered list that start in the scope. */
 export function within<Item>(
-  { window, lead }: Scope,
+  { window, leads }: Scope,
   items: Item[] | undefined,
   startOf: (item: Item) => number
 ): Item[] {
   if (!items) return []
-  const below = (limit: number): number =>
-    countBelow(items.length, (at) => startOf(items[at]), limit)
-  const nearby = items.slice(below(window.from), below(window.to))
-  return lead ? nearby.concat(items.slice(below(lead.from), below(lead.to))) : nearby
+  const valueAt = (at: number): number => startOf(items[at])
+  const inside = ({ from, to }: Stretch): Item[] =>
+    items.slice(countBelow(items.length, valueAt, from), countBelow(items.length, valueAt, to))
+  return inside(window).concat(...leads.map(inside))
 }

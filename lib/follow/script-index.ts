@@ -3,7 +3,7 @@ import { rewordNumbers } from './numbers'
 import { spokenFormsOf } from './spoken-forms'
 import { addTo } from '@/lib/collections'
 import type { Locale } from '@/lib/model'
-import type { ParsedScript } from '@/lib/script/parse'
+import { isOptional, type ParsedScript } from '@/lib/script/parse'
 import { sizeOf, tokenize } from '@/lib/script/tokens'
 
 export type Stretch = { from: number; to: number }
@@ -22,12 +22,23 @@ export type ScriptIndex = {
   units: Unit[]
   /** For each position, the normalised characters before it. */
   sizeBefore: Int32Array
+  /** The same, without optional text. */
+  requiredSizeBefore: Int32Array
+  /** Every unit's phones in a row, and for each position how many come before it. */
+  phones: string
+  phonesBefore: Int32Array
+  /** For each position inside a sentence, the tokens of it that are still to be said. */
+  unreadAt: Int32Array
+  /** For each token, 1 where punctuation or a line break comes before it. */
+  opensClause: Uint8Array
   byKey: Map<string, number[]>
   bySound: Map<string, number[]>
   /** Two neighbouring tokens, their keys joined. */
   byPair: Map<string, number[]>
   wordings: Wordings
 }
+
+const CLAUSE_MARK = /[,;:.!?…—–，；：。！？、()（）\n\r]/
 
 const built = new WeakMap<ParsedScript, ScriptIndex>()
 
@@ -80,13 +91,22 @@ function buildIndex(script: ParsedScript, locale: Locale): ScriptIndex {
     language,
     units,
     sizeBefore: new Int32Array(units.length + 1),
+    requiredSizeBefore: new Int32Array(units.length + 1),
+    phones: units.map((unit) => unit.phones).join(''),
+    phonesBefore: new Int32Array(units.length + 1),
+    unreadAt: countUnread(script),
+    opensClause: findClauses(script),
     byKey: new Map(),
     bySound: new Map(),
     byPair: new Map(),
     wordings: { byKey: new Map(), endings: new Set() },
   }
-  units.forEach(({ key, sounds }, at) => {
-    index.sizeBefore[at + 1] = index.sizeBefore[at] + sizeOf(script.tokens[at])
+  units.forEach(({ key, sounds, phones }, at) => {
+    index.phonesBefore[at + 1] = index.phonesBefore[at] + phones.length
+    const size = sizeOf(script.tokens[at])
+    index.sizeBefore[at + 1] = index.sizeBefore[at] + size
+    index.requiredSizeBefore[at + 1] =
+      index.requiredSizeBefore[at] + (isOptional(script, at) ? 0 : size)
     addTo(index.byKey, key, at)
     for (let sound = 0; sound < sounds.length; sound++) addTo(index.bySound, sounds[sound], at)
     if (at > 0) addTo(index.byPair, units[at - 1].key + key, at - 1)
@@ -102,4 +122,25 @@ function buildIndex(script: ParsedScript, locale: Locale): ScriptIndex {
     ]),
   ])
   return index
+}
+
+function countUnread({ sentences, requiredBefore }: ParsedScript): Int32Array {
+  const unreadAt = new Int32Array(requiredBefore.length)
+  for (const { from, to } of sentences) {
+    for (let at = from; at < to; at++) {
+      const hasBegun = requiredBefore[at] > requiredBefore[from]
+      if (hasBegun) unreadAt[at] = requiredBefore[to] - requiredBefore[at]
+    }
+  }
+  return unreadAt
+}
+
+function findClauses({ tokens, shown }: ParsedScript): Uint8Array {
+  const opensClause = new Uint8Array(tokens.length)
+  for (let at = 1; at < tokens.length; at++) {
+    const from = tokens[at - 1].end
+    const to = tokens[at].start
+    if (to > from && CLAUSE_MARK.test(shown.slice(from, to))) opensClause[at] = 1
+  }
+  return opensClause
 }

@@ -1,6 +1,8 @@
-import { findSentenceAgain } from './carry-over'
-import { Place } from './place'
-import { clamp } from '@/lib/collections'
+import { carryOffset } from './carry-over'
+import { ReadingClock } from './clock'
+import { scrollOn } from './fixed-scroll'
+import { Place, type Spot } from './place'
+import type { ReadingSnapshot, ReadingState } from './snapshot'
 import type { Alignment, SpokenCommand } from '@/lib/follow/alignment'
 import type { Suggestion } from '@/lib/follow/mishearings'
 import type { ScriptIndex } from '@/lib/follow/script-index'
@@ -8,60 +10,34 @@ import type { TermHelp } from '@/lib/follow/term-help'
 import type { FollowMode, Locale, TermInput } from '@/lib/model'
 import type { ParsedScript } from '@/lib/script/parse'
 
-export type ReadingState = 'idle' | 'running' | 'paused' | 'finished'
+export { IDLE_SNAPSHOT, type ReadingState } from './snapshot'
 
 export type ReadingOptions = {
   mode: FollowMode
   locale: Locale
   terms: readonly TermInput[]
   scrollCpm: number
-  spokenCommands?: boolean
+  spokenCommands: boolean
 }
 
-export type ReadingSnapshot = {
-  state: ReadingState
-  cursor: number
-  sentenceIndex: number
-  /** Sentence mode's progress toward moving on, from 0 to 1. */
-  progress: number
-  offer: number | null
-} & Partial<ReadingView>
-
-type ReadingView = {
-  /** A UTF-16 offset, just after where the reader is now. Unlike the cursor, it also goes back. */
-  view: number
-  brightSentence: number
-  /** Whether the reader has fallen silent in mid-sentence. */
-  isStalled: boolean
-  /** The last spoken command that was taken; a new object each time. */
-  command: { kind: SpokenCommand } | null
-  finishedBy: 'end' | 'button' | null
-}
-
-export const IDLE_SNAPSHOT: Required<ReadingSnapshot> = {
-  state: 'idle',
-  cursor: 0,
-  sentenceIndex: 0,
-  progress: 0,
-  offer: null,
-  view: 0,
-  brightSentence: 0,
-  isStalled: false,
-  command: null,
-  finishedBy: null,
-}
+const SILENCE_MS = 2000
+/** How long after a press the recogniser may still send words that were said before it. */
+const LATE_WORDS_MS = 2000
 
 /** One reading of one script: idle → running ⇄ paused → finished. It owns no timer. */
 export class ReadingSession {
   private state: ReadingState = 'idle'
-  private readonly place: Place
   private finishedBy: 'end' | 'button' = 'end'
-  private runningSince = 0
-  private elapsedAtLastRun = 0
-  private notRunningMs = 0
-  private elapsedBefore = 0
+  private readonly place: Place
+  private clock: ReadingClock
   /** The elapsed time that fixed scroll has already turned into characters. */
   private scrolledUntil = 0
+  private heard = ''
+  /** When speech last came. Null once the silence after it has been acted on. */
+  private heardAt: number | null = null
+  private pressedAt = -Infinity
+  private stalledAt: Spot | null = null
+  private command: { kind: SpokenCommand } | null = null
 
   constructor(
     readonly script: ParsedScript,
@@ -69,10 +45,11 @@ export class ReadingSession {
     private readonly now: () => number
   ) {
     this.place = new Place(script, options.locale, options.terms)
+    this.clock = new ReadingClock(now)
   }
 
   get hints(): string[] {
-    return this.place.follower.hints
+    return this.termHelp.hints
   }
 
   get index(): ScriptIndex {
@@ -83,7 +60,7 @@ export class ReadingSession {
     return this.place.follower.termHelp
   }
 
-  /** The latest utterance, open or just closed, in whatever state it was heard. */
+  /** The latest utterance, open or just closed, with its matches that end after `heardFrom`. */
   alignment(heardFrom = 0): Alignment {
     return this.place.follower.alignment(heardFrom)
   }
@@ -93,22 +70,29 @@ export class ReadingSession {
     return this.place.follower.alignFrom(position, text)
   }
 
-  snapshot(): Required<ReadingSnapshot> {
-    const { cursor, sentenceIndex, offer } = this.place
-    const progress = this.options.mode === 'sentence' ? this.place.progress : 0
-    const { state } = this
-    const finishedBy = state === 'finished' ? this.finishedBy : null
-    const view = { view: cursor, brightSentence: sentenceIndex, finishedBy }
-    return { ...IDLE_SNAPSHOT, state, cursor, sentenceIndex, progress, offer, ...view }
+  snapshot(): ReadingSnapshot {
+    const { state, place, command } = this
+    return {
+      state,
+      cursor: place.cursor.offset,
+      sentenceIndex: place.sentenceIndex,
+      progress: this.options.mode === 'sentence' ? place.progress : 0,
+      offer: place.offer,
+      view: place.view.offset,
+      brightSentence: place.brightSentence,
+      isStalled: this.stalledAt === place.view,
+      command,
+      finishedBy: state === 'finished' ? this.finishedBy : null,
+    }
   }
 
   elapsedMs(): number {
-    return this.elapsedBefore + (this.state === 'running' ? this.now() - this.runningSince : 0)
+    return this.clock.elapsedMs()
   }
 
   /** Turns a clock time in the latest running stretch into elapsed time. */
   elapsedAt(time: number): number {
-    return clamp(time - this.notRunningMs, this.elapsedAtLastRun, this.elapsedMs())
+    return this.clock.elapsedAt(time)
   }
 
   suggestions(): Suggestion[] {
@@ -122,6 +106,7 @@ export class ReadingSession {
     this.place.setLanguage(options.locale, options.terms)
     if (options.mode === before.mode) return
     this.scrolledUntil = this.elapsedMs()
+    if (options.mode === 'fixed') this.place.scrollTo(this.place.view.offset)
     if (before.mode === 'fixed') this.place.listenFromHere()
     this.place.offer = null
   }
@@ -142,96 +127,125 @@ export class ReadingSession {
   finish(): void {
     this.tick()
     if (this.state === 'idle') return
-    this.finishedBy = 'button'
     this.enter('finished')
+    this.finishedBy = 'button'
   }
 
   back(): void {
-    this.returnTo(Math.max(0, this.place.sentenceIndex - 1))
+    this.press(Math.max(0, this.place.sentenceBeingSaid - 1))
   }
 
   reread(): void {
-    this.returnTo(this.place.sentenceIndex)
-  }
-
-  continueHere(): void {
-    this.place.takeOffer()
-    if (this.state === 'running' && this.place.isAtEnd) this.enter('finished')
+    this.press(this.place.sentenceBeingSaid)
   }
 
   /** Takes sentence mode's offer, or else skips to the next sentence. */
   next(): void {
-    const { offer, sentenceIndex } = this.place
-    if (offer !== null) this.continueHere()
-    else if (sentenceIndex + 1 < this.script.sentences.length) this.returnTo(sentenceIndex + 1)
+    const next = this.place.sentenceBeingSaid + 1
+    if (this.place.offer !== null) this.continueHere()
+    else if (next < this.script.sentences.length && this.state !== 'finished') this.press(next)
+  }
+
+  continueHere(): void {
+    this.place.takeOffer()
+    if (this.place.view.position >= this.script.requiredEnd) this.reachEnd()
   }
 
   /** Back or a skip to this sentence. While running, a stray touch must move nothing. */
   tapSentence(index: number): void {
-    if (this.state === 'paused') this.returnTo(index)
+    if (this.state === 'paused') this.goTo(index)
     else if (this.state !== 'running') this.beginAt(index)
-  }
-
-  /** The same reading on the edited script, with its state, its clock and its place. */
-  carryOnto(script: ParsedScript): ReadingSession {
-    const carried = new ReadingSession(script, this.options, this.now)
-    carried.beginAt(
-      findSentenceAgain(this.script, this.place.sentenceIndex, script),
-      this.elapsedMs()
-    )
-    carried.enter(this.state)
-    return carried
   }
 
   /** Makes ready for a new reading, from this sentence. */
   beginAt(index: number, elapsedMs = 0): void {
     this.enter('idle')
-    this.elapsedBefore = elapsedMs
-    this.scrolledUntil = elapsedMs
-    this.place.jumpToSentence(index)
+    this.clock.stopAt(elapsedMs)
+    this.goTo(index)
+  }
+
+  /** The same reading on the edited script, with its state, its clock and its place. */
+  carryOnto(script: ParsedScript): ReadingSession {
+    const carried = new ReadingSession(script, this.options, this.now)
+    carried.state = this.state
+    carried.finishedBy = this.finishedBy
+    carried.clock = this.clock.copy()
+    carried.scrolledUntil = this.scrolledUntil
+    carried.command = this.command
+    carried.place.scrollTo(carryOffset(this.script, this.place.view.offset, script))
+    return carried
   }
 
   partial(text: string): void {
-    const { mode } = this.options
-    if (this.state !== 'running' || mode === 'fixed') return this.place.overhear(text)
-    this.place.hear(text, mode === 'sentence')
-    if (this.place.isAtEnd) this.enter('finished')
-  }
-
-  /** Returns the utterance as its subtitle should read. */
-  final(text: string): string {
-    this.partial(text)
-    return this.place.follower.closeUtterance()
-  }
-
-  /** Moves fixed scroll on to the present. */
-  tick(): void {
-    if (this.state !== 'running' || this.options.mode !== 'fixed') return
-    const { body } = this.script
-    const msPerCharacter = 60_000 / this.options.scrollCpm
-    const elapsed = this.elapsedMs()
-    let { cursor } = this.place
-    while (this.scrolledUntil + msPerCharacter <= elapsed && cursor < body.length) {
-      cursor += body.codePointAt(cursor)! > 0xffff || body.startsWith('\r\n', cursor) ? 2 : 1
-      this.scrolledUntil += msPerCharacter
+    const { mode, spokenCommands } = this.options
+    // Someone who has read to the end while filming may still fluff the last line and redo it.
+    const isRead = this.state === 'finished' && this.finishedBy === 'end'
+    if (mode === 'fixed' || (this.state !== 'running' && !isRead)) {
+      return this.place.follower.overhear(text)
     }
-    this.place.scrollTo(cursor)
-    if (cursor >= body.length) this.enter('finished')
+    if (text !== this.heard) this.heardAt = this.now()
+    this.heard = text
+    this.place.hear(text, mode === 'sentence', {
+      takesCommands: spokenCommands,
+      expectsLateWords: this.now() - this.pressedAt < LATE_WORDS_MS,
+    })
+    if (!isRead && this.place.hasEnded(false)) this.reachEnd()
   }
 
-  private returnTo(sentenceIndex: number): void {
+  final(text: string): void {
+    this.partial(text)
+    this.heard = ''
+    const { follower, sentenceLastHeard, sentenceBeingSaid } = this.place
+    follower.closeUtterance()
+    if (follower.command) {
+      this.command = { kind: follower.command }
+      this.goTo(
+        follower.command === 'back' ? Math.max(0, sentenceBeingSaid - 1) : sentenceLastHeard
+      )
+    }
+  }
+
+  /** Brings the reading up to the present: fixed scroll moves on, and a silence takes effect. */
+  tick(): void {
+    if (this.state !== 'running') return
+    if (this.options.mode === 'fixed') return this.scroll()
+    if (this.heardAt === null || this.now() - this.heardAt < SILENCE_MS) return
+    this.heardAt = null
+    if (this.place.hasEnded(true)) {
+      this.place.moveToEnd()
+      this.reachEnd()
+    } else if (this.place.isMidSentence) this.stalledAt = this.place.view
+  }
+
+  private scroll(): void {
+    const msPerCharacter = 60_000 / this.options.scrollCpm
+    const characters = Math.floor((this.elapsedMs() - this.scrolledUntil) / msPerCharacter)
+    this.scrolledUntil += characters * msPerCharacter
+    this.place.scrollTo(scrollOn(this.script, this.place.view.offset, characters))
+    if (this.place.view.offset >= this.script.body.length) this.reachEnd()
+  }
+
+  private press(sentenceIndex: number): void {
+    this.pressedAt = this.now()
+    this.goTo(sentenceIndex)
+  }
+
+  private goTo(sentenceIndex: number): void {
     this.scrolledUntil = this.elapsedMs()
     this.place.jumpToSentence(sentenceIndex)
     if (this.state === 'finished') this.enter('running')
   }
 
-  private enter(state: ReadingState): void {
-    this.elapsedBefore = this.elapsedMs()
-    this.runningSince = this.now()
-    this.state = state
-    if (state !== 'running') return
+  private reachEnd(): void {
+    if (this.state !== 'running') return
+    this.enter('finished')
     this.finishedBy = 'end'
-    this.elapsedAtLastRun = this.elapsedBefore
-    this.notRunningMs = this.runningSince - this.elapsedBefore
+  }
+
+  private enter(state: ReadingState): void {
+    this.state = state
+    this.clock.setRunning(state === 'running')
+    this.heardAt = null
+    this.stalledAt = null
   }
 }

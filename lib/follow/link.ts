@@ -1,0 +1,53 @@
+import type { Match } from './matches'
+
+/** One account of where the reader is: a match, joined to the matches that led to it. */
+export type Link = {
+  match: Match | null
+  previous: Link | null
+  /** Script tokens behind the reader, and tokens heard, at the end of the match. */
+  position: number
+  heardCount: number
+  score: number
+  /** `score`, less the cost of what has been heard since. Valid for the latest token only. */
+  odds: number
+  /** Whether the reader came here by reading on, not by an aside, a skip or a repeat. */
+  inStep: boolean
+  /** Characters matched lately on this run, and the position at which the run began. */
+  support: number
+  runStart: number
+  /** How many more tokens must match before this is taken for reading, and not for an aside. */
+  doubt: number
+  /** The position that the chain's last skip or repeat left. */
+  left: number
+  /** The running mean of unmatched tokens per match, while in step. */
+  looseness: number
+}
+
+export function originAt(position: number, heardCount: number, looseness = 0): Link {
+  return {
+    match: null,
+    previous: null,
+    position,
+    heardCount,
+    score: 0,
+    odds: 0,
+    inStep: true,
+    support: 0,
+    runStart: position,
+    doubt: 0,
+    left: position,
+    looseness,
+  }
+}
+
+/** The log odds that the reader is between two positions, both included. */
+export function oddsWithin(links: Link[], first: number, last: number): number {
+  let inside = 0
+  let outside = 0
+  for (const { odds, position } of links) {
+    const weight = Math.exp(odds - links[0].odds)
+    if (position >= first && position <= last) inside += weight
+    else outside += weight
+  }
+  return Math.log(inside / outside)
+}

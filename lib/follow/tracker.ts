@@ -1,0 +1,105 @@
+import type { Aligner } from './aligner'
+import { oddsWithin, type Link } from './link'
+import { WINDOW_AHEAD } from './scope'
+import type { ScriptIndex } from './script-index'
+import { sentenceToSay } from './sentence-to-say'
+import type { TermHelp } from './term-help'
+import { CAUTION } from './tuning'
+import { clamp } from '@/lib/collections'
+import { isOptional } from '@/lib/script/parse'
+
+const MIN_MATCH = 4
+const MIN_MATCH_WITH_TERM = 3
+/** A reader this few tokens from a position is as good as there. */
+export const LEEWAY = 3
+
+/** Decides when the chains are sure enough for the reader's place to move, forward or back. */
+export class Tracker {
+  position = 0
+  /** Tokens heard when the reader was last found at `position`. */
+  heardCount = 0
+  /** Chains that end before this many tokens heard cannot take the place back. */
+  private settledAt = 0
+
+  constructor(private readonly index: ScriptIndex) {}
+
+  restartAt(position: number, heardCount: number): void {
+    this.position = position
+    this.heardCount = heardCount
+    this.settledAt = 0
+  }
+
+  /** Returns the link that the reader is found on, or null while there is doubt. */
+  follow(links: Link[], aligner: Aligner, termHelp: TermHelp): Link | null {
+    const ahead = links.filter(
+      (link) => link.position > this.position && this.isLongEnough(link, termHelp)
+    )
+    const likely = ahead.find((link) => this.isLikelyAhead(link, links))
+    const latest = links.find((link) => aligner.endOf(link) > 0)
+    const plain = ahead.find((link) => link === latest && this.meetsPlainRule(link, aligner))
+    const link = plain ?? likely ?? this.behind(links, termHelp)
+    if (link) {
+      if (link === plain && link !== links[0]) this.settledAt = link.heardCount
+      this.position = link.position
+      this.heardCount = link.heardCount
+      return link
+    }
+    const [best] = links
+    const isHere = best.position <= this.position && best.position >= this.position - LEEWAY
+    return isHere && this.isLongEnough(best, termHelp) ? best : null
+  }
+
+  private isLikelyAhead(link: Link, links: Link[]): boolean {
+    const { requiredBefore } = this.index.script
+    const distance = Math.max(1, requiredBefore[link.position] - requiredBefore[this.position])
+    if (link.match?.kind === 'near' && link.looseness < CAUTION.nearLooseness) return false
+    if (link.doubt > 0 || (distance > LEEWAY && this.isOneWord(link))) return false
+    if (distance > WINDOW_AHEAD && link.support <= MIN_MATCH) return false
+    const needed =
+      clamp(CAUTION.caution * Math.log(distance), 0, CAUTION.maxCaution) +
+      (distance > WINDOW_AHEAD ? CAUTION.farCaution : 0)
+    return oddsWithin(links, link.position - Math.min(LEEWAY, distance - 1), Infinity) >= needed
+  }
+
+  /** A repeat, or reading on from before a false jump. A result that takes back a word is neither. */
+  private behind(links: Link[], termHelp: TermHelp): Link | null {
+    const [best] = links
+    const isClear = best.position < this.position - LEEWAY
+    if (!isClear || best.doubt > 0 || best.heardCount < this.settledAt || this.isOneWord(best))
+      return null
+    const { sentenceAt } = this.index.script
+    const isNearby = sentenceAt[best.position] >= sentenceAt[this.position - 1] - 1
+    if (!isNearby && !this.isLongEnough(best, termHelp)) return null
+    const odds = oddsWithin(links, best.position - LEEWAY, best.position + LEEWAY)
+    return odds >= CAUTION.backCaution * Math.log(this.position - best.position) ? best : null
+  }
+
+  /** The spec's rule is the floor: a match in its window needs no odds if nothing speaks against it. */
+  private meetsPlainRule({ position }: Link, aligner: Aligner): boolean {
+    const { sizeBefore } = this.index
+    return (
+      sizeBefore[position] - sizeBefore[this.position] <= WINDOW_AHEAD &&
+      aligner.isVerbatim(position, this.position)
+    )
+  }
+
+  /** The spec's threshold: four characters, three in a term, or a whole shorter sentence. */
+  private isLongEnough({ match, position, support, runStart }: Link, termHelp: TermHelp): boolean {
+    if (!match) return false
+    if (support >= MIN_MATCH) return true
+    const recent = Math.max(runStart, position - MIN_MATCH_WITH_TERM)
+    if (support >= MIN_MATCH_WITH_TERM && termHelp.overlapsTerm(recent, position)) return true
+    const { script, requiredSizeBefore: before } = this.index
+    const { from, to } = script.sentences[sentenceToSay(script, this.position)]
+    return (
+      before[position] === before[to] &&
+      before[runStart] <= before[from] &&
+      support >= before[to] - before[from] &&
+      !isOptional(script, position - 1)
+    )
+  }
+
+  private isOneWord({ position, runStart, match }: Link): boolean {
+    return position - runStart === 1 && match?.kind !== 'corrected'
+  }
+}
