@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand'
 import type { Geometry } from './geometry'
 import type { FollowMode } from '@/lib/model'
-import type { ReadingState } from '@/lib/reading/session'
+import type { ReadingState } from '@/lib/reading/snapshot'
 import type { LineLayout } from '@/lib/script/layout'
 import type { ParsedScript } from '@/lib/script/parse'
 
