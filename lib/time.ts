@@ -9,12 +9,6 @@ export function wait(ms: number): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, ms))
 }
 
-/** Resolves once the next frame has been drawn. */
-export async function afterFrame(): Promise<void> {
-  await new Promise(requestAnimationFrame)
-  await wait(0)
-}
-
 /** Repeats a small step until it returns false, pausing often enough for frames and input. */
 export async function inSlices(step: () => boolean): Promise<void> {
   let pausedAt = now()

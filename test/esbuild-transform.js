@@ -1,12 +1,15 @@
+const { extname } = require('node:path')
 const { transformSync } = require('esbuild')
 
-// Plain TypeScript and ES modules need nothing of Expo's Babel preset, which is many times slower.
+// Most code needs nothing of Expo's Babel preset, which is many times slower.
 module.exports = {
-  process(source, path) {
+  process(source, path, { transformerConfig: { platform = 'ios' } }) {
     return transformSync(source, {
-      loader: path.endsWith('.ts') ? 'ts' : 'js',
+      loader: { '.ts': 'ts', '.tsx': 'tsx' }[extname(path)] ?? 'jsx',
+      jsx: 'automatic',
       format: 'cjs',
       target: 'node20',
+      define: { 'process.env.EXPO_OS': JSON.stringify(platform) },
       supported: { 'dynamic-import': false },
       sourcemap: !path.includes('node_modules') && 'inline',
       sourcefile: path,

@@ -19,6 +19,10 @@ const LIBRARIES = {
   'expo-speech-recognition': speech,
   'expo-video': video,
   'expo-localization': { getLocales: () => DEVICE_LOCALES, useLocales: () => DEVICE_LOCALES },
+  'expo-keep-awake': {
+    activateKeepAwakeAsync: async () => {},
+    deactivateKeepAwake: async () => {},
+  },
   'expo-crypto': { randomUUID: jest.requireActual('node:crypto').randomUUID },
 }
 for (const [name, mock] of Object.entries(LIBRARIES)) jest.doMock(name, () => mock)

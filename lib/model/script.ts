@@ -9,7 +9,7 @@ export const scriptSchema = z.object({
   updatedAt: timestamp,
 })
 
-/** What the Editor holds and has not saved. Its id is the script's, or `new`. */
+/** What the Editor holds and has not saved. Its id is the script's. */
 export const unsavedScriptSchema = z.object({ id: z.string(), title: z.string(), body: z.string() })
 
 /** How far the work on a script has got. Its id is the script's. */

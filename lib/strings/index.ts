@@ -46,8 +46,6 @@ export const STRINGS: Record<Language, Strings> = {
   'zh-TW': stringsIn('zh-TW'),
 }
 
-export const strings = STRINGS.en
-
 function stringsIn(language: Language): Strings {
   const areas = Object.entries(AREAS).map(([name, area]) => [name, area[language]])
   return Object.fromEntries(areas) as Strings
