@@ -8,6 +8,7 @@ import {
 import type { TermInput } from '@/lib/model'
 import { Corrections } from '@/lib/terms/corrections'
 import { LEXICON } from '@/lib/terms/lexicon'
+import { findNames } from '@/lib/terms/script-names'
 
 const MAX_HINTS = 100
 
@@ -15,8 +16,8 @@ const MAX_HINTS = 100
 export class TermHelp {
   /** Where the script says what a correction intends, by the text that is heard instead. */
   readonly corrections: Wordings
-  /** For the recogniser: the user's terms, those in this script first, then the lexicon's. */
-  readonly hints: string[]
+  private readonly termHints: string[]
+  /** The corrections, as they apply to the reader's own words. */
   readonly wording: Corrections
   private readonly joinsTerm: Uint8Array
   private readonly inTerm: Uint8Array
@@ -48,7 +49,14 @@ export class TermHelp {
     this.corrections = collectWordings(index, entries)
 
     const own = [...located.filter(isInScript), ...located]
-    this.hints = [...new Set([...own, ...lexicon].map(({ text }) => text))].slice(0, MAX_HINTS)
+    this.termHints = [...own, ...lexicon].map(({ text }) => text)
+  }
+
+  /** For the recogniser: the user's terms, those in this script first, the lexicon's, then names. */
+  get hints(): string[] {
+    const { script, language } = this.index
+    const names = findNames(script, language.locale !== 'en-US')
+    return [...new Set([...this.termHints, ...names])].slice(0, MAX_HINTS)
   }
 
   continuesTerm(position: number): boolean {

@@ -1,11 +1,12 @@
 import type { Gap, Passage } from './gaps'
 import { partsHeardNumber, partsWrittenNumber } from './meaning'
-import type { Heard } from './timing'
+import { edgeAt, SENTENCE_EDGE } from './script-text'
+import { PAUSE_MS, type Heard } from './timing'
 import type { AlignedMatch } from '@/lib/follow/alignment'
 import type { ScriptIndex } from '@/lib/follow/script-index'
 
-/** A stretch whose place in the script is sure. It may still be shown as heard. */
-export type Anchor = Gap & { to: number; isAsHeard?: boolean }
+/** A stretch whose place in the script is sure. It may still be shown as heard, or be unfinished. */
+export type Anchor = Gap & { to: number; isAsHeard?: boolean; mayGoOn?: boolean }
 
 /** Running counts of the tokens read from the script, and of those misheard. */
 export type Tally = { read: number; misheard: number }
@@ -32,9 +33,20 @@ export function findAnchors(index: ScriptIndex, heard: Heard[], matches: Aligned
     while (from <= to && cutsNumber(matches[to].heardTo, matches[to].to)) to--
     let worth = 0
     for (let at = from; at <= to; at++) worth += WORTH[matches[at].kind]!
-    if (worth < LEAST_WORTH) continue
-    const [{ heardFrom, from: start }, { heardTo, to: end }] = [matches[from], matches[to]]
-    anchors.push({ heardFrom, heardTo, from: start, to: end })
+    const isSentence =
+      worth >= 1 &&
+      heard[matches[from].heardFrom].restMs >= PAUSE_MS &&
+      edgeAt(index.script, matches[from].from) === SENTENCE_EDGE &&
+      edgeAt(index.script, matches[to].to) === SENTENCE_EDGE
+    if (worth < LEAST_WORTH && !isSentence) continue
+    for (let at = from; at <= to; at++) {
+      const { heardFrom, heardTo, from: start, to: end } = matches[at]
+      // Words take their times from the heard ones in turn, which holds only one for one.
+      const goesOn = at > from && isOneForOne(matches[at - 1]) && isOneForOne(matches[at])
+      const anchor = anchors[anchors.length - 1]
+      if (goesOn) [anchor.heardTo, anchor.to] = [heardTo, end]
+      else anchors.push({ heardFrom, heardTo, from: start, to: end })
+    }
   }
   return anchors
 }
@@ -57,6 +69,10 @@ export function tallyMatches({ read, misheard }: Tally, matches: AlignedMatch[])
     tally.misheard += gap + (kind === 'sound' || !WORTH[kind] ? heardTo - heardFrom : 0)
   })
   return tally
+}
+
+function isOneForOne({ heardFrom, heardTo, from, to }: AlignedMatch): boolean {
+  return heardTo - heardFrom === to - from
 }
 
 function followsOn(match: AlignedMatch, next: AlignedMatch | undefined): boolean {

@@ -9,6 +9,9 @@ const LOCAL_WORDS = `
 嘢食 屋企 細路仔 老竇 老細 阿媽 阿爸 男仔 女仔 後生 雪櫃 冷氣 銀包 落雨 入面 入邊 出面 出邊 裏面 裏邊 隔籬 多謝 早晨 早唞
 巴士 的士 港鐵 士多 茶餐廳 奶茶 今次 今集 今期 特登 求其 污糟 抵買 喺度 邊有 得閒 得意 慳錢
 影片 頻道 訂閱 開箱 按讚 小鈴鐺 留言 直播 網路 網絡 軟體 硬體 螢幕 畫質 捷運 機車 便當 超商 計程車 這裏 那裏 哪裏`
+// Model-written too: the commonest surnames that are seldom a word by themselves.
+const SURNAMES =
+  '陳李黃林劉吳梁鄭何王楊蔡郭羅謝曾鄧馮蕭譚潘盧廖朱蘇趙胡徐孫呂邱賴莊洪袁彭鍾余杜蔣韓曹張許葉周'
 const UNIT = 0x10000
 
 let pairs: Set<number> | undefined
@@ -16,6 +19,11 @@ let pairs: Set<number> | undefined
 /** Whether these two characters, in this order, are mostly parts of one word. */
 export function isWordPair(first: string, second: string): boolean {
   return (pairs ??= loadPairs()).has(first.charCodeAt(0) * UNIT + second.charCodeAt(0))
+}
+
+/** Whether the middle character is a surname, and no part of a word with either neighbour. */
+export function startsName(before: string, char: string, after: string): boolean {
+  return SURNAMES.includes(char) && !isWordPair(before, char) && !isWordPair(char, after)
 }
 
 /** `require` keeps the table unparsed until a Chinese line has to be cut between words. */

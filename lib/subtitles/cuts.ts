@@ -1,4 +1,4 @@
-import { isWordPair } from './chinese-words'
+import { isWordPair, startsName } from './chinese-words'
 import { toTraditional } from './traditional'
 import { splitSentences } from '@/lib/script/sentences'
 
@@ -87,7 +87,7 @@ function englishCost(before: string, gap: string, text: string): number {
 }
 
 function chineseCost(pieces: Piece[], at: number): number {
-  const [outer, before, text, after] = [-2, -1, 0, 1].map((step) =>
+  const [far, outer, before, text, after] = [-3, -2, -1, 0, 1].map((step) =>
     toTraditional(pieces[at + step]?.text ?? ' ')
   )
   const { gap } = pieces[at]
@@ -100,6 +100,8 @@ function chineseCost(pieces: Piece[], at: number): number {
   // The table lacks names and rare words, so a cut is safest with a known word on each side.
   const endsWord = isWordPair(outer, before)
   const startsWord = isWordPair(text, after)
+  if (startsName(outer, before, text) || (startsName(far, outer, before) && !startsWord))
+    return IN_WORD
   return (
     BETWEEN_WORDS +
     (PARTICLE.test(before) ? -1 : endsWord ? 0 : 3) +

@@ -6,7 +6,7 @@ export const DEFAULT_DELAY_MS = 500
 
 type Onset = { atMs: number; quietMs: number }
 
-const [LEAST_DELAY_MS, MOST_DELAY_MS, STEP_MS] = [-400, 2600, 25]
+const [LEAST_DELAY_MS, MOST_DELAY_MS, STEP_MS] = [-1000, 2600, 25]
 /** Sound is speech within this much of the loudest lately, and above the middle of the range. */
 const SPEECH_RANGE_DB = 20
 const LEAST_RANGE_DB = 10

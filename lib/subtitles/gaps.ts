@@ -1,8 +1,9 @@
 import { changesMeaning, partsHeardNumber, partsWrittenNumber, type Side } from './meaning'
 import { edgeAt, positionsFrom } from './script-text'
-import { scoreStarts, soundsOf } from './sounds'
-import type { Heard } from './timing'
+import { scoreStarts } from './sounds'
+import { PAUSE_MS, type Heard } from './timing'
 import { WEIGHTS } from './weights'
+import type { Unit } from '@/lib/follow/language'
 import type { ScriptIndex } from '@/lib/follow/script-index'
 
 /** Heard tokens, and the script's tokens that they stand for; null if they stay as heard. */
@@ -21,22 +22,30 @@ export type Hearing = { index: ScriptIndex; heard: Heard[]; noise: number }
 type Reach = { heard: number; written: number; score: number }
 
 const MAX_TOKENS = 40
-const PAUSE_MS = 250
 const IN_NUMBER = 20
 /** Past this share of misheard words, one stray "no" or "two" is no evidence of anything. */
 const UNRELIABLE = 0.4
 
 /** Decides how much of a gap was the script misheard, and how much the reader's own words. */
 export function readGap(hearing: Hearing, gap: Gap): Passage[] {
-  const { index, heard, noise } = hearing
+  const { index, heard } = hearing
   const { heardFrom, heardTo, from, to } = gap
   const length = heardTo - heardFrom
   const count = Math.min(length, MAX_TOKENS)
   const room = Math.ceil(count * 1.5) + 2
   const ahead = positionsFrom(index.script, from, room)
   const behind = to === null ? [] : positionsFrom(index.script, to, -room)
-  const forward = score(hearing, heard.slice(heardFrom, heardFrom + count), ahead, false)
-  const backward = score(hearing, heard.slice(heardTo - count, heardTo).reverse(), behind, true)
+  // A Chinese recogniser mishears English words far more often than Chinese ones.
+  const isForeign =
+    index.language.locale !== 'en-US' &&
+    [...ahead.slice(0, 2), ...behind.slice(0, 2)].some(
+      (at) => index.units[at].isWord && at >= from && at < (to ?? Infinity)
+    )
+  const noise = hearing.noise + (isForeign ? WEIGHTS.foreign : 0)
+  const said = heard.slice(heardFrom, heardTo).map(({ unit }) => unit)
+  const written = (positions: number[]): Unit[] => positions.map((at) => index.units[at])
+  const forward = scoreStarts(said.slice(0, count), written(ahead), noise, false)
+  const backward = scoreStarts(said.reverse().slice(0, count), written(behind), noise, true)
 
   const pauseCost = (at: number): number => {
     if (partsHeardNumber(heard, at)) return IN_NUMBER
@@ -66,8 +75,12 @@ export function readGap(hearing: Hearing, gap: Gap): Passage[] {
     }
   }
 
+  const isAtOneEdge = to !== null && (leaving[0] === 0) !== (joining[0] === 0)
   const whole =
-    (forward[length]?.[between] ?? -Infinity) + timeEvidence(heard, gap, between - length)
+    (forward[length]?.[between] ?? -Infinity) +
+    timeEvidence(heard, gap, between - length) +
+    (between === length ? WEIGHTS.sameLength * noise : 0) +
+    (between > length && isAtOneEdge ? WEIGHTS.clippedEdge : 0)
   if (whole >= best.score) {
     const meetings = meetingsOf(hearing, gap, ahead.slice(0, between), forward, backward)
     return meetings.flatMap((passage) => unlessChanged(hearing, passage))
@@ -94,16 +107,6 @@ export function isChanged({ index, heard, noise }: Hearing, passage: Passage): b
 function unlessChanged(hearing: Hearing, passage: Passage): Passage[] {
   const kept = isChanged(hearing, passage) ? { ...passage, positions: null } : passage
   return kept.heardTo > kept.heardFrom || kept.positions?.length ? [kept] : []
-}
-
-function score(hearing: Hearing, heard: Heard[], positions: number[], isBack: boolean): number[][] {
-  if (positions.length === 0) return [[0]]
-  const said = heard.map(({ unit }) => unit)
-  const written = positions.map((at) => hearing.index.units[at])
-  const turn = (sounds: string[]): string[] =>
-    isBack ? sounds.map((sound) => sound.split('').reverse().join('')) : sounds
-  const leniency = WEIGHTS.leniency * hearing.noise
-  return scoreStarts(turn(soundsOf(said, written)), turn(soundsOf(written, said)), leniency)
 }
 
 /** For each number of heard tokens, the best place in the script to stop at. */

@@ -85,7 +85,7 @@ function measure(words: Word[], from: number, to: number): (start: number, end: 
     const [trail, lead] = partGap(gap)
     ends.push(length + trail.length)
     length += gap.length
-    starts.push(length - lead.trim().length)
+    starts.push(length - lead.trimStart().length)
     if (at === to) break
     const { text } = words[at]
     length += text.length > 1 ? countCharacters(text) : 1

@@ -12,8 +12,12 @@ const DAYS = `monday tuesday wednesday thursday friday saturday sunday today ton
   january february march april june july august september october november december`
 const NEGATIONS = `不 唔 冇 没 未 无 非 勿 not no never none nothing nobody neither nor without cannot cant
   dont doesnt didnt isnt arent wasnt werent wont wouldnt shouldnt couldnt hasnt havent hadnt mustnt aint`
-/** Chinese names a day in two characters, such as 聽日 or 下週. These are the folded forms. */
+/** Chinese names a day in two characters, such as 聽日 or 下週. All these are folded forms. */
 const DAY_PAIR = /^(?:[今明昨听寻琴前后][天日晚朝早年]|[上下今][周星个])$/
+const SAME_DAY: Record<string, string> = { 听: '明', 寻: '昨', 琴: '昨' }
+const NO_NEGATION = /^(?:唔该|不[过然如断论但少错]|无[论线]|非[常洲]|未来)$/
+/** These are mostly no more than "a", unless another figure stands against them. */
+const ARTICLES = ['一', 'one']
 const NEGATION = 'not'
 const SOUNDS_ALIKE = 0.5
 
@@ -29,19 +33,30 @@ export type Side = { units: Unit[]; next: Unit | undefined }
 /** Whether a figure, a day or a "not" is on one side only, and nothing on the other sounds like it. */
 export function changesMeaning(heard: Side, written: Side): boolean {
   const [said, meant] = [weightyIn(heard), weightyIn(written)]
+  const all = [...said, ...meant]
+  if (all.length === 0 || (all.length === 1 && ARTICLES.includes(all[0].meaning))) return false
+  const missing = [...meant]
   const added = said.filter(({ meaning }) => {
-    const at = meant.findIndex((other) => other.meaning === meaning)
-    return at < 0 || !meant.splice(at, 1)
+    const at = missing.findIndex((other) => other.meaning === meaning)
+    return at < 0 || !missing.splice(at, 1)
   })
-  const isLost = (own: Weighty[], rivals: Weighty[], { units }: Side): boolean =>
-    own.some(({ unit }) =>
-      units.every((other) =>
-        rivals.some((rival) => rival.unit === other)
-          ? !isConfusable(unit, other)
-          : likeness(unit, other) < SOUNDS_ALIKE || isNegationOf(unit, other)
-      )
+  const isLost = (
+    own: Weighty[],
+    rivals: Weighty[],
+    weighty: Weighty[],
+    { units }: Side
+  ): boolean =>
+    own.some(
+      ({ unit }) =>
+        !rivals.some((rival) => isConfusable(unit, rival.unit)) &&
+        !units.some(
+          (other) =>
+            weighty.every((each) => each.unit !== other) &&
+            likeness(unit, other) >= SOUNDS_ALIKE &&
+            !isNegationOf(unit, other)
+        )
     )
-  return isLost(added, meant, written) || isLost(meant, added, heard)
+  return isLost(added, missing, meant, written) || isLost(missing, added, said, heard)
 }
 
 /** A number stands or falls whole: 2015 is not most of 2016. */
@@ -62,8 +77,9 @@ type Weighty = { unit: Unit; meaning: string }
 function weightyIn({ units, next }: Side): Weighty[] {
   const found: Weighty[] = []
   units.forEach((unit, at) => {
-    const isDay = !unit.isWord && DAY_PAIR.test(unit.key + (units[at + 1] ?? next)?.key)
-    const meaning = isDay ? unit.key : MEANINGS.get(unit.key)
+    const pair = unit.isWord ? '' : unit.key + (units[at + 1] ?? next)?.key
+    const day = DAY_PAIR.test(pair) && (SAME_DAY[unit.key] ?? unit.key)
+    const meaning = day || (!NO_NEGATION.test(pair) && MEANINGS.get(unit.key))
     if (meaning) found.push({ unit, meaning })
   })
   return found

@@ -3,6 +3,7 @@ import type { Delay } from './delay'
 import type { Hearing, Passage } from './gaps'
 import { makeLines, type Line } from './lines'
 import { markRepeats } from './repeats'
+import { WEIGHTS } from './weights'
 import type { Heard } from './timing'
 import { chooseWording } from './wording'
 import { spellWords, type Spelling, type Word } from './words'
@@ -44,7 +45,13 @@ const MAX_OPEN_TOKENS = 30
 
 export function startProgress(notBeforeMs: number): Progress {
   const unheard = { lines: [], cuesBefore: 0, open: [], openWords: 0 }
-  return { ...unheard, notBeforeMs, position: null, furthest: -1, tally: USUAL_TALLY }
+  return {
+    ...unheard,
+    notBeforeMs,
+    position: null,
+    furthest: -1,
+    tally: { read: 20, misheard: WEIGHTS.usual },
+  }
 }
 
 /** Adds speech, and words, marks and cuts again as much of the latest cues as it bears on. */

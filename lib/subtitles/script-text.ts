@@ -1,4 +1,4 @@
-import { isOptional, shownText, type ParsedScript } from '@/lib/script/parse'
+import { isOptional, shownText, skipOptional, type ParsedScript } from '@/lib/script/parse'
 
 /** What lies before a position: a sentence's end, a clause's, or nothing. */
 export const SENTENCE_EDGE = 0
@@ -6,6 +6,8 @@ export const CLAUSE_EDGE = 1
 export const NO_EDGE = 2
 
 const CLAUSE_MARK = /[，、：；—…（）()]|[,:]\s|^,$/
+const ENDS_CLAUSE = /[，、：；。！？,:;.!?…\r\n]/
+export const BRACKETS = /[()（）[\]［］【】〔〕]/g
 
 export function edgeAt(script: ParsedScript, position: number): 0 | 1 | 2 {
   const { tokens, sentenceAt, requiredBefore, requiredEnd, sentences } = script
@@ -23,6 +25,14 @@ export function marksBefore(script: ParsedScript, position: number): string {
   const start = position === 0 ? 0 : script.tokens[position - 1].end
   const end = script.tokens[position]?.start ?? script.body.length
   return start === end ? '' : shownText(script, { start, end })
+}
+
+/** The same after a token, or after the direction that follows it, as in "Hello (smile)." */
+export function marksAfter(script: ParsedScript, position: number): string {
+  const marks = marksBefore(script, position + 1)
+  const next = skipOptional(script, position + 1)
+  if (next === position + 1 || isOptional(script, position) || ENDS_CLAUSE.test(marks)) return marks
+  return marksBefore(script, next).replace(BRACKETS, '')
 }
 
 export function textAt(script: ParsedScript, position: number): string {

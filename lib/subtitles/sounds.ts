@@ -32,11 +32,21 @@ const HOPELESS = -9
 const spelled = new WeakMap<Unit, readonly string[]>()
 
 /**
- * Scores how well each start of `heard` passes for each start of `written`, as log odds:
+ * Scores how well each start of `said` passes for each start of `script`, as log odds:
  * `scores[h][w]` is for h and w tokens. Rows stop where there is no hope left. Sounds run on across
- * word boundaries. `leniency` is added for each letter that has a counterpart.
+ * word boundaries. With `isBackward`, both lists run from the last token to the first.
  */
-export function scoreStarts(heard: string[], written: string[], leniency: number): number[][] {
+export function scoreStarts(
+  said: Unit[],
+  script: Unit[],
+  noise: number,
+  isBackward: boolean
+): number[][] {
+  if (script.length === 0) return [[0]]
+  const turn = (sounds: string[]): string[] =>
+    isBackward ? sounds.map((sound) => sound.split('').reverse().join('')) : sounds
+  const [heard, written] = [turn(soundsOf(said, script)), turn(soundsOf(script, said))]
+  const leniency = WEIGHTS.leniency * noise
   const letters = written.join('')
   const ends = [0]
   for (const sound of written) ends.push(ends[ends.length - 1] + sound.length)
@@ -74,7 +84,7 @@ export function scoreStarts(heard: string[], written: string[], leniency: number
 }
 
 /** Each token's sound in letters. Of several readings, it takes the one most like `others`. */
-export function soundsOf(units: Unit[], others: Unit[]): string[] {
+function soundsOf(units: Unit[], others: Unit[]): string[] {
   return units.map((unit, at) => {
     const readings = readingsOf(unit)
     if (readings.length === 1) return readings[0]

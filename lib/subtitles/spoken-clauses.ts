@@ -85,7 +85,7 @@ function judge(
     ;[heardAt, position] = [next.heardTo, next.to]
   }
   const isWhole = isFaithful && matched >= LEAST_MATCHED * (whole.to - whole.from)
-  return isWhole ? whole : { ...core, isAsHeard: true }
+  return isWhole ? { ...whole, mayGoOn: unsaidAfter > 0 } : { ...core, isAsHeard: true }
 }
 
 function clauseAround({ index: { script } }: Hearing, position: number): Stretch {

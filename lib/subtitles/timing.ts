@@ -27,6 +27,9 @@ export type Pace = { ms: number; beats: number }
 
 export const USUAL_PACE: Pace = { ms: 2400, beats: 10 }
 
+/** A rest this long is the reader's, and no jitter in the results. */
+export const PAUSE_MS = 250
+
 const BEATS_PER_WORD = 1.4
 const PACE_MEMORY_BEATS = 30
 const RESTING_MS = 280

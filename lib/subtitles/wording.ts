@@ -17,12 +17,12 @@ export type Wording = {
 /** How marks are read out. */
 const MARK_NAMES: Record<string, RegExp> = {
   '.': /^(?:dot|point|點|点)$/,
-  '/': /^(?:slash|per|or|斜線|斜线)$/,
+  '/': /^(?:slash|per|or)$/,
   '@': /^at$/,
   '#': /^(?:hashtag|number)$/,
   '&': /^(?:and|同|和)$/,
   '+': /^(?:plus|加)$/,
-  '%': /^(?:percent|巴仙)$/,
+  '%': /^(?:percent)$/,
   '-': /^(?:dash|minus|to|至|到)$/,
   ':': /^(?:點|点)$/,
   $: /^(?:dollars?|蚊|元|塊|块)$/,
@@ -41,11 +41,12 @@ export function chooseWording(hearing: Hearing, matches: AlignedMatch[], from: n
   for (const anchor of [...anchors, null]) {
     const heardTo = anchor?.heardFrom ?? heard.length
     const gap = { heardFrom: last.heardTo, heardTo, from: last.to, to: anchor?.from ?? null }
-    if (namesMark(hearing, gap)) passages.push({ ...gap, positions: [] })
-    else if (heardTo > gap.heardFrom || gap.from !== gap.to) passages.push(...readGap(hearing, gap))
+    if (heardTo > gap.heardFrom || gap.from !== gap.to) {
+      passages.push(...(readsMarksOut(hearing, gap) ?? readGap(hearing, gap)))
+    }
     if (!anchor) break
     passages.push(passageOf(anchor))
-    if (!anchor.isAsHeard) settled = { count: passages.length, at: anchor.to }
+    if (!anchor.isAsHeard && !anchor.mayGoOn) settled = { count: passages.length, at: anchor.to }
     last = anchor
   }
   const open = passages.splice(settled.count)
@@ -54,10 +55,18 @@ export function chooseWording(hearing: Hearing, matches: AlignedMatch[], from: n
   return { settled: passages, open, settledAt: settled.at, reachedAt }
 }
 
-/** Whether the gap only says a mark that the script has there, as "dot" in an address. */
-function namesMark({ index, heard }: Hearing, { heardFrom, heardTo, from, to }: Gap): boolean {
-  if (heardTo === heardFrom || heardTo - heardFrom > 2 || (to !== null && to !== from)) return false
-  const said = heard.slice(heardFrom, heardTo).map(({ text }) => text.toLowerCase())
-  const marks = marksBefore(index.script, from).replace(/[.:]\s/, '')
-  return [...marks].some((mark) => MARK_NAMES[mark]?.test(said.join('')))
+/** The gap's passage, if it is the script's text with its marks read out, as "dot" in an address. */
+function readsMarksOut({ index, heard }: Hearing, gap: Gap): Passage[] | null {
+  const positions: number[] = []
+  let position = gap.from
+  for (let at = gap.heardFrom; at < gap.heardTo; at++) {
+    const { unit, text } = heard[at]
+    if (unit.key === index.units[position]?.key) positions.push(position++)
+    else {
+      const marks = [...marksBefore(index.script, position).replace(/[.:]\s/, '')]
+      if (!marks.some((mark) => MARK_NAMES[mark]?.test(text.toLowerCase()))) return null
+    }
+  }
+  const hasNamed = positions.length < gap.heardTo - gap.heardFrom
+  return hasNamed && position === (gap.to ?? position) ? [{ ...gap, positions }] : null
 }

@@ -68,7 +68,7 @@ export class Corrections {
         end,
         key: apostrophe < 0 ? key : `${key.slice(0, apostrophe)}'${key.slice(apostrophe)}`,
         hasStop: STOP.test(gap),
-        continuesNumber: at > 0 && /^[.,:]?$/.test(gap) && [tokens[at - 1], token].every(isNumeral),
+        continuesNumber: at > 0 && continuesNumber(tokens[at - 1], gap, token),
       }
     })
   }
@@ -84,8 +84,11 @@ export function applyMends(text: string, mends: Mend[], { start, end }: Span): s
   return mended + text.slice(copied, end)
 }
 
-function isNumeral({ key }: Token): boolean {
-  return NUMERAL.test(key)
+/** As in 2015, 3.15, 二十五, 15th and B15. */
+function continuesNumber(before: Token, gap: string, token: Token): boolean {
+  const [left, right] = [NUMERAL.test(before.key), NUMERAL.test(token.key)]
+  if (left && right) return /^[.,:]?$/.test(gap)
+  return gap === '' && (before.isWord || token.isWord) && /\d/.test(before.key + token.key)
 }
 
 function isWholeAt(words: Word[], from: number, wanted: Word[]): boolean {
