@@ -3,7 +3,6 @@ import type { Delay } from './delay'
 import type { Hearing, Passage } from './gaps'
 import { makeLines, type Line } from './lines'
 import { markRepeats } from './repeats'
-import { WEIGHTS } from './weights'
 import type { Heard } from './timing'
 import { chooseWording } from './wording'
 import { spellWords, type Spelling, type Word } from './words'
@@ -50,7 +49,7 @@ export function startProgress(notBeforeMs: number): Progress {
     notBeforeMs,
     position: null,
     furthest: -1,
-    tally: { read: 20, misheard: WEIGHTS.usual },
+    tally: USUAL_TALLY,
   }
 }
 

@@ -10,7 +10,6 @@ export const WEIGHTS = {
   foreign: 0.5,
   sameLength: 3,
   clippedEdge: 2.05,
-  usual: 2.5,
   leniency: 1.35,
 
   /** The reader says something else, passes over text, does both, or goes back. */
