@@ -17,7 +17,7 @@ const MAX_SKIP = 12
 const DIGIT = /^\d$/
 const NUMBER_WORD =
   /^(?:[零〇一二兩两三四五六七八九十廿卅百千萬万億亿]|zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:twen|thir|four|for|fif|six|seven|eigh|nine)(?:teen|ty)|hundred|thousand|[mb]illion)$/
-const NUMBER_LINK = /^(?:and|oh|point|[點点])$/
+const NUMBER_LINK = /^(?:and|oh|point|[點点分之])$/
 
 /** Lines up two versions of a recogniser's text, given how many leading tokens they share. */
 export function compare(earlier: Token[], later: Token[], shared: number): Comparison {
@@ -55,9 +55,10 @@ function matchAt(earlier: Token[], later: Token[], from: number, to: number): St
   return step
 }
 
-function continuesNumber(tokens: Token[], at: number): boolean {
-  const key = tokens[at]?.key ?? ''
-  return NUMBER_WORD.test(NUMBER_LINK.test(key) ? (tokens[at + 1]?.key ?? '') : key)
+function continuesNumber(tokens: Token[], from: number): boolean {
+  let at = from
+  while (NUMBER_LINK.test(tokens[at]?.key ?? '')) at++
+  return NUMBER_WORD.test(tokens[at]?.key ?? '')
 }
 
 /** The nearest place where the two agree again. The further they drift, the longer they must agree. */

@@ -15,7 +15,7 @@ const FASTEST_MS_PER_TOKEN = 100
 /** A recogniser has had its second thoughts by then, so a later partial comes from new speech. */
 const SECOND_THOUGHTS_MS = 2000
 const LONGEST_OPENING = 8
-/** "dollars" or 百分之, which become a sign beside the digits. */
+/** Words such as "dollars" or "per cent", which become a sign beside the digits. */
 const UNIT_TOKENS = 3
 
 /**
