@@ -13,7 +13,7 @@ import BlobUtil from './react-native-blob-util'
 jest.doMock('expo-file-system/legacy', () => legacy)
 jest.doMock('expo-key-event/build/ExpoKeyEventModule', () => KeyEvents)
 jest.doMock('expo-screen-orientation', () => orientation)
-jest.doMock('react-native-blob-util', () => BlobUtil)
+jest.doMock('react-native-blob-util/ios', () => BlobUtil.ios)
 
 const listeners = new Set<any>()
 let version
