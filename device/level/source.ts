@@ -11,7 +11,7 @@ export const WORKS_WHILE_RECORDING: boolean = false
  * on iOS it changes the category and ends the audio session that the camera is using.
  */
 export async function openLevelSource(): Promise<LevelSource | null> {
-  const options = { ...RecordingPresets.LOW_QUALITY, isMeteringEnabled: true }
+  const options = { ...RecordingPresets.HIGH_QUALITY, isMeteringEnabled: true }
   // eslint-disable-next-line import/namespace -- the rule misreads this default export
   const recorder = new AudioModule.AudioRecorder({
     ...options,

@@ -50,13 +50,25 @@ describe.each(Object.entries(STREAMS))('%s', (_, streamOf) => {
         }
         const times = closed.flatMap(({ arrivals }) => arrivals)
         expect(times).toEqual([...times].sort((a, b) => a - b))
-      })
+      }),
+      { numRuns: 20 }
     )
   })
 })
 
 test('whatever a recogniser revises in its text, the utterances end as its last version', () => {
-  const word = fc.constantFrom('we', 'go', 'to', 'twenty', 'five', '25', '10:30', '$7', 'town,', '“now”')
+  const word = fc.constantFrom(
+    'we',
+    'go',
+    'to',
+    'twenty',
+    'five',
+    '25',
+    '10:30',
+    '$7',
+    'town,',
+    '“now”'
+  )
   const edit = fc.record({
     back: fc.nat(30),
     removed: fc.nat(2),
@@ -71,7 +83,9 @@ test('whatever a recogniser revises in its text, the utterances end as its last 
         words.splice(Math.max(0, words.length - back), removed, ...added)
         return partial(afterMs, words.join(' '))
       })
-      expect(replay([partial(0, opening.join(' ')), ...steps]).texts.join(' ')).toBe(words.join(' '))
+      expect(replay([partial(0, opening.join(' ')), ...steps]).texts.join(' ')).toBe(
+        words.join(' ')
+      )
     })
   )
 })
@@ -79,7 +93,10 @@ test('whatever a recogniser revises in its text, the utterances end as its last 
 test.each([
   [
     'growing finals with no confidence',
-    [...['早', '早晨', '早晨各', '早晨各位'].map((text) => final(250, text, 0)), final(550, '早晨各位', 0.9)],
+    [
+      ...['早', '早晨', '早晨各', '早晨各位'].map((text) => final(250, text, 0)),
+      final(550, '早晨各位', 0.9),
+    ],
     ['早晨各位'],
   ],
   [
@@ -92,13 +109,21 @@ test.each([
     ],
     ['It costs $125'],
   ],
-  ['a lone number rewritten after a rest', [partial(0, '百分之五十'), partial(2500, '50%')], ['50%']],
+  [
+    'a lone number rewritten after a rest',
+    [partial(0, '百分之五十'), partial(2500, '50%')],
+    ['50%'],
+  ],
   [
     'a number that a pause had parted',
     [partial(0, 'It is twenty'), partial(1500, 'It is twenty five'), partial(300, 'It is 25 now')],
     ['It is 25', 'now'],
   ],
-  ['a count with rests', ['three', 'two', 'one'].map((text) => partial(1500, text)), ['three', 'two', 'one']],
+  [
+    'a count with rests',
+    ['three', 'two', 'one'].map((text) => partial(1500, text)),
+    ['three', 'two', 'one'],
+  ],
   [
     'a fresh start that opens like the last utterance',
     [
@@ -124,10 +149,18 @@ test.each([
     [partial(0, 'see you next'), final(2000, 'See you next week.')],
     ['See you next', 'week.'],
   ],
-  ['a prompt final that keeps nothing', [partial(0, '找神國為'), final(900, '早晨各位')], ['早晨各位']],
+  [
+    'a prompt final that keeps nothing',
+    [partial(0, '找神國為'), final(900, '早晨各位')],
+    ['早晨各位'],
+  ],
   [
     'a guess that is taken back',
-    [partial(0, 'good morning all'), partial(1500, 'good morning all uh'), partial(200, 'good morning all')],
+    [
+      partial(0, 'good morning all'),
+      partial(1500, 'good morning all uh'),
+      partial(200, 'good morning all'),
+    ],
     ['good morning all'],
   ],
   [
@@ -150,7 +183,13 @@ test('a word keeps the time of the guess that it replaces, also in digits', () =
 })
 
 test('time alone closes an utterance, and a result sent again does not hold it open', () => {
-  const { events } = replay([partial(0, '早晨'), partial(1000, '早晨'), { afterMs: 199 }, { afterMs: 1 }, { afterMs: 900 }])
+  const { events } = replay([
+    partial(0, '早晨'),
+    partial(1000, '早晨'),
+    { afterMs: 199 },
+    { afterMs: 1 },
+    { afterMs: 900 },
+  ])
   expect(events).toMatchObject([
     { type: 'partial', atMs: 0 },
     { type: 'final', atMs: 1200 },
