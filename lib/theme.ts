@@ -40,7 +40,7 @@ export const STAGE = {
   behind: '#857D74',
   direction: '#93A88F',
   record: '#D92D20',
-  scrim: 'rgba(11, 10, 9, 0.84)',
+  scrim: 'rgba(11, 10, 9, 0.7)',
 }
 
 export const BACKDROP = 'rgba(11, 10, 9, 0.55)'

@@ -1,5 +1,6 @@
 import { shareText } from './exports'
 import { createStoredList } from './persist'
+import { progress } from './progress'
 import { changeSettings, useSettings } from './settings'
 import { forgetUnsaved, unsavedScripts } from './unsaved-scripts'
 import { scriptRecords } from '@/db/scripts'
@@ -38,6 +39,7 @@ export function renameScript(script: Script, title: string): void {
 
 export function deleteScript(id: string): void {
   forgetUnsaved(id)
+  if (progress.find(id)) void progress.remove(id)
   void scripts.remove(id)
 }
 

@@ -5,7 +5,7 @@ import LibraryBig from 'lucide-react-native/icons/library-big'
 import ScrollText from 'lucide-react-native/icons/scroll-text'
 import Settings from 'lucide-react-native/icons/settings'
 import type { ReactElement } from 'react'
-import { Platform, StyleSheet } from 'react-native'
+import { Platform, StyleSheet, useWindowDimensions } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { enableScreens } from 'react-native-screens'
 import { Icon } from '@/components/ui/icon'
@@ -30,14 +30,17 @@ export default function TabsLayout(): ReactElement {
   const titles = useStrings().tabs
   const { mutedText } = usePalette()
   const height = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom
+  const screen = useWindowDimensions()
+  // While reading, the bar is empty but keeps its room, so the controls above it stay under the
+  // finger. On its side the screen has the controls elsewhere.
+  const whileReading = screen.width > screen.height ? styles.hidden : styles.emptyBar
   const isReading = useReading((reading) => reading.state === 'running')
   return (
     <Tabs
       screenOptions={{
         headerTitleAlign: 'center',
         tabBarInactiveTintColor: mutedText,
-        // While reading the bar is empty but keeps its room, so the controls stay under the finger.
-        tabBarStyle: [{ height }, isReading && styles.emptyBar],
+        tabBarStyle: [{ height }, isReading && whileReading],
         tabBarItemStyle: isReading && styles.hidden,
       }}>
       {TABS.map(({ name, title, icon }) => (

@@ -1,20 +1,22 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement } from 'react'
 import { StyleSheet, View, type TextInput, type TextInputChangeEvent } from 'react-native'
+import { useStore, type StoreApi } from 'zustand'
 import { usePasteLimit } from './use-paste-limit'
 import { Banner } from '@/components/ui/banner'
 import { Field } from '@/components/ui/field'
 import { useStrings } from '@/hooks/use-strings'
 import { fitEdit, type FittedText } from '@/lib/script/limits'
 
-type Props = { body: string; openAt?: number; onChange(body: string): void }
+type Props = { body: StoreApi<string>; openAt?: number }
 
 /** The script's text, held to the limit. */
-export function BodyField({ body, openAt, onChange }: Props): ReactElement {
+export function BodyField({ body, openAt }: Props): ReactElement {
   const text = useStrings().editor
+  const value = useStore(body)
   const [wasCut, setCut] = useState(false)
   // Text that differs from what was typed sends the caret to the end, unless it is placed.
   const [selection, setSelection] = useState(
-    openAt === undefined ? undefined : caretAt(Math.min(openAt, body.length))
+    openAt === undefined ? undefined : caretAt(Math.min(openAt, value.length))
   )
   const caret = useRef<number>(undefined)
   const input = useRef<TextInput>(null)
@@ -26,13 +28,13 @@ export function BodyField({ body, openAt, onChange }: Props): ReactElement {
   const show = useCallback(
     (fitted: FittedText): void => {
       setCut(fitted.wasCut)
-      onChange(fitted.text)
+      body.setState(fitted.text)
     },
-    [onChange]
+    [body]
   )
 
   function edit(edited: string): void {
-    const fitted = fitEdit(body, edited)
+    const fitted = fitEdit(body.getState(), edited)
     const at = Math.max(0, (caret.current ?? edited.length) - (edited.length - fitted.text.length))
     setSelection(fitted.text === edited ? undefined : caretAt(at))
     show(fitted)
@@ -46,7 +48,7 @@ export function BodyField({ body, openAt, onChange }: Props): ReactElement {
           variant="page"
           label={text.body}
           placeholder={text.bodyHint}
-          value={body}
+          value={value}
           selection={selection}
           onChange={(event) => (caret.current = caretAfter(event))}
           onChangeText={edit}

@@ -2,6 +2,7 @@ import { router, useLocalSearchParams } from 'expo-router'
 import { useHeaderHeight } from 'expo-router/react-navigation'
 import { useEffect, useState, type ReactElement } from 'react'
 import { KeyboardAvoidingView } from 'react-native'
+import { useStore, type StoreApi } from 'zustand'
 import { BodyField } from './body-field'
 import { EditorActions } from './editor-actions'
 import { RunningTime } from './running-time'
@@ -61,13 +62,17 @@ function Editor({ openedId, at }: { openedId?: string; at?: number }): ReactElem
           selectTextOnFocus={form.isTitleOffered}
           onChangeText={form.setTitle}
         />
-        <BodyField body={form.body} openAt={at} onChange={form.setBody} />
+        <BodyField body={form.body} openAt={at} />
         <Row>
           <RunningTime body={form.body} />
-          <Text variant="note">{text.counter(countCharacters(form.body))}</Text>
+          <Counter body={form.body} />
         </Row>
         <EditorActions form={form} />
       </Page>
     </KeyboardAvoidingView>
   )
+}
+
+function Counter({ body }: { body: StoreApi<string> }): ReactElement {
+  return <Text variant="note">{useStrings().editor.counter(useStore(body, countCharacters))}</Text>
 }

@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react'
+import type { StoreApi } from 'zustand'
 import { flex } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { useStrings } from '@/hooks/use-strings'
@@ -12,13 +13,22 @@ import { useSettings } from '@/stores/settings'
 /** It reads the whole script, so it waits for a pause in the typing. */
 const PAUSE_MS = 600
 
-export function RunningTime({ body }: { body: string }): ReactElement {
+export function RunningTime({ body }: { body: StoreApi<string> }): ReactElement {
   const text = useStrings().editor
   const settings = useSettings()
   const [script, setScript] = useState<ParsedScript | null>(null)
   useEffect(() => {
-    const timer = setTimeout(() => setScript(parseScript(body)), PAUSE_MS)
-    return () => clearTimeout(timer)
+    let timer: ReturnType<typeof setTimeout> | undefined
+    function readSoon(): void {
+      clearTimeout(timer)
+      timer = setTimeout(() => setScript(parseScript(body.getState())), PAUSE_MS)
+    }
+    readSoon()
+    const unsubscribe = body.subscribe(readSoon)
+    return () => {
+      unsubscribe()
+      clearTimeout(timer)
+    }
   }, [body])
 
   const estimate = useMemo(() => {

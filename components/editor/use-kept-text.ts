@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef } from 'react'
 import { AppState } from 'react-native'
+import type { StoreApi } from 'zustand'
 import type { UnsavedScript } from '@/lib/model'
 import { forgetUnsaved, unsavedScripts } from '@/stores/unsaved-scripts'
 
@@ -9,12 +10,16 @@ const WRITE_EVERY_MS = 1000
  * Stores unsaved text while it is typed, and at once when the screen or the app is left. Returns a
  * function that drops what has not been stored yet.
  */
-export function useKeptText({ id, title, body }: UnsavedScript, isUnsaved: boolean): () => void {
+export function useKeptText(
+  { id, title, body }: { id: string; title: string; body: StoreApi<string> },
+  isUnsaved: boolean
+): () => void {
   const waiting = useRef<UnsavedScript | null>(null)
 
   useEffect(() => {
-    waiting.current = isUnsaved ? { id, title, body } : null
-    if (!isUnsaved) forgetUnsaved(id)
+    waiting.current = isUnsaved ? { id, title, body: body.getState() } : null
+    if (!isUnsaved) return forgetUnsaved(id)
+    return body.subscribe((typed) => (waiting.current = { id, title, body: typed }))
   }, [id, title, body, isUnsaved])
 
   useEffect(() => {

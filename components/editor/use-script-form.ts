@@ -1,5 +1,6 @@
 import { randomUUID } from 'expo-crypto'
 import { useState } from 'react'
+import { createStore, useStore, type StoreApi } from 'zustand'
 import { useKeptText } from './use-kept-text'
 import { titleError, titleFrom } from '@/lib/script/limits'
 import { discardChanges, saveScript, scripts, unsavedNewScript } from '@/stores/library'
@@ -8,7 +9,8 @@ import { unsavedScripts } from '@/stores/unsaved-scripts'
 export type ScriptForm = {
   id: string
   title: string
-  body: string
+  /** A store, so that a keystroke renders only what shows the text. */
+  body: StoreApi<string>
   titleProblem: ReturnType<typeof titleError>
   /** The title is the body's first line until the user types one. */
   isTitleOffered: boolean
@@ -17,7 +19,6 @@ export type ScriptForm = {
   /** The text is what an earlier visit left unsaved. */
   isRestored: boolean
   setTitle(title: string): void
-  setBody(body: string): void
   /** `failed` leaves the script changed in memory only, and `refused` leaves it as it was. */
   save(): Promise<'saved' | 'failed' | 'refused'>
   saveAsNew(title: string): Promise<'saved' | 'failed'>
@@ -30,13 +31,14 @@ export function useScriptForm(openedId: string | undefined): ScriptForm {
   const isUnwritten = scripts.useIsUnwritten(id)
   const [restored, setRestored] = useState(() => unsavedScripts.find(id))
   const [typedTitle, setTitle] = useState(restored?.title || script?.title || null)
-  const [body, setBody] = useState((restored ?? script)?.body ?? '')
+  const [body] = useState(() => createStore(() => (restored ?? script)?.body ?? ''))
   const [isSaving, setSaving] = useState(false)
   const [wasRefused, setRefused] = useState(false)
 
-  const title = typedTitle ?? titleFrom(body)
+  const title = useStore(body, (typed) => typedTitle ?? titleFrom(typed))
   const problem = titleError(title)
-  const isChanged = title.trim() !== (script?.title ?? '') || body !== (script?.body ?? '')
+  const isBodyChanged = useStore(body, (typed) => typed !== (script?.body ?? ''))
+  const isChanged = isBodyChanged || title.trim() !== (script?.title ?? '')
   const isUnsaved = isChanged || isSaving || isUnwritten
   const dropKeptText = useKeptText({ id, title: typedTitle ?? '', body }, isUnsaved)
 
@@ -45,7 +47,7 @@ export function useScriptForm(openedId: string | undefined): ScriptForm {
     setTitle(withTitle)
     setRestored(undefined)
     setSaving(true)
-    const isWritten = await saveScript({ id: toId, title: withTitle, body })
+    const isWritten = await saveScript({ id: toId, title: withTitle, body: body.getState() })
     setSaving(false)
     return isWritten ? 'saved' : 'failed'
   }
@@ -60,7 +62,6 @@ export function useScriptForm(openedId: string | undefined): ScriptForm {
     isUnsaved,
     isRestored: restored !== undefined && isUnsaved,
     setTitle,
-    setBody,
     async save() {
       setRefused(problem !== null)
       if (problem) return 'refused'
@@ -71,10 +72,10 @@ export function useScriptForm(openedId: string | undefined): ScriptForm {
       return write(randomUUID(), copyTitle)
     },
     discard() {
-      dropKeptText()
       discardChanges(id)
       setTitle(scripts.find(id)?.title ?? null)
-      setBody(scripts.find(id)?.body ?? '')
+      body.setState(scripts.find(id)?.body ?? '')
+      dropKeptText()
       setRestored(undefined)
     },
   }
