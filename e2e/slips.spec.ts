@@ -31,9 +31,14 @@ test('a double tap merges once, and does not reach the cues under a sheet', asyn
   await app.button('Save').hover()
   const [x, y] = await middleOf(app.button('Save'))
   await page.evaluate(() =>
-    document.getElementById('root')!.addEventListener('click', ({ target }: any) => {
-      if (target.closest('[data-testid=cue]')) throw new Error('The second tap fell through')
-    })
+    addEventListener(
+      'mousedown',
+      ({ target }: any) => {
+        if (!target.closest('[role=dialog]') && target.textContent)
+          throw new Error('The second tap fell through')
+      },
+      true
+    )
   )
   await page.mouse.dblclick(x, y, { delay: 40 })
   await expect(page.getByRole('dialog')).toHaveCount(0)
@@ -100,4 +105,15 @@ test('a long correction shows its intended text', async ({ app }) => {
   await app.page.getByRole('radio', { name: 'Corrections' }).click()
   const hidden = await app.text('尾').evaluate((text) => text.scrollHeight - text.clientHeight)
   expect(hidden).toBe(0)
+})
+
+test('on the Prompter a toast keeps off the clock and the line to read', async ({ app, page }) => {
+  await app.open('/prompter', { scripts: [{ body: 'Good morning, and thank you for coming.' }] })
+  const toast = page.getByRole('alert')
+  await expect(toast).toContainText('English')
+  const { y } = (await toast.boundingBox())!
+  for (const above of [page.getByTestId('elapsed'), page.getByTestId('shade-current').first()]) {
+    const box = (await above.boundingBox())!
+    expect(box.y + box.height).toBeLessThan(y)
+  }
 })

@@ -6,7 +6,7 @@ import { useStrings } from '@/hooks/use-strings'
 import { formatClock } from '@/lib/format'
 import { DEFAULT_PACE } from '@/lib/reading/pace'
 import { runningTime } from '@/lib/reading/running-time'
-import { parseScript, spokenLength, type ParsedScript } from '@/lib/script/parse'
+import { BEATS_PER_WORD, parseScript, type ParsedScript } from '@/lib/script/parse'
 import { writingOf } from '@/lib/script/writing'
 import { useSettings } from '@/stores/settings'
 
@@ -36,7 +36,7 @@ export function RunningTime({ body }: { body: StoreApi<string> }): ReactElement 
     const { ms, basis } = runningTime(script, settings)
     const usual =
       writingOf(script) === 'english'
-        ? text.wordsPace(Math.round(DEFAULT_PACE / spokenLength(parseScript('word'))))
+        ? text.wordsPace(Math.round(DEFAULT_PACE / BEATS_PER_WORD))
         : text.charactersPace(DEFAULT_PACE)
     const pace = { scroll: text.scrollPace, 'own-pace': text.ownPace, 'default-pace': usual }
     return text.runningTime(formatClock(Math.max(1000, ms + 500)), pace[basis])

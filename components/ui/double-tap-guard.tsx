@@ -18,7 +18,6 @@ const DOUBLE_TAP_MS = 400
 const REACH = 32
 
 const Accept = createContext<AcceptTap>(() => true)
-const Covered = createContext<Spot | null>(null)
 
 /**
  * Makes a double tap count once. For a moment after a tap, an unseen cover lies where it landed,
@@ -48,10 +47,8 @@ export function DoubleTapGuard({ children }: { children: ReactNode }): ReactElem
 
   return (
     <Accept value={accept}>
-      <Covered value={covered}>
-        {children}
-        <TapCover />
-      </Covered>
+      {children}
+      {covered && <Cover {...covered} />}
     </Accept>
   )
 }
@@ -61,11 +58,8 @@ export function useAcceptTap(): AcceptTap {
   return use(Accept)
 }
 
-/** A browser draws sheets above the whole app, so each sheet has one of these too. */
-export function TapCover(): ReactElement | null {
-  const spot = use(Covered)
-  if (!spot) return null
-  const place = { left: spot.pageX - REACH, top: spot.pageY - REACH }
+function Cover({ pageX, pageY }: Spot): ReactElement {
+  const place = { left: pageX - REACH, top: pageY - REACH }
   return <View collapsable={false} style={[styles.cover, place]} {...KEEP_FOCUS} />
 }
 

@@ -32,7 +32,7 @@ export function ListItem({
   return (
     <Card variant="flush">
       <Touchable style={styles.main} onPress={onPress} onLongPress={onLongPress}>
-        <Row>
+        <Row variant="wrap" style={styles.title}>
           <Text variant="label" numberOfLines={titleLines} style={flex.shrink}>
             {title}
           </Text>
@@ -51,6 +51,7 @@ export function ListItem({
 }
 
 const styles = StyleSheet.create({
+  title: { rowGap: SPACE.xs },
   main: {
     flex: 1,
     gap: SPACE.xs,

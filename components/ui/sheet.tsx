@@ -10,11 +10,10 @@ import {
   StyleSheet,
   useWindowDimensions,
   View,
-  type ViewStyle,
 } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Button } from './button'
-import { TapCover, useAcceptTap } from './double-tap-guard'
+import { useAcceptTap } from './double-tap-guard'
 import { flex, Row } from './row'
 import { Text } from './text'
 import { OnStage, usePalette } from '@/hooks/use-palette'
@@ -29,11 +28,13 @@ type Props = {
   children: ReactNode
 }
 
+const HOST_ID = 'sheets'
+
 /** Shown for as long as it is mounted. */
 export function Sheet({ title, variant = 'sheet', onClose, children }: Props): ReactElement {
   return (
     <Dialog.Root open onOpenChange={onClose} style={styles.anchor}>
-      <Dialog.Portal>
+      <Dialog.Portal container={Platform.OS === 'web' ? document.getElementById(HOST_ID) : null}>
         <OnStage value={false}>
           <Panel title={title} variant={variant} onClose={onClose}>
             {children}
@@ -45,13 +46,13 @@ export function Sheet({ title, variant = 'sheet', onClose, children }: Props): R
 }
 
 /**
- * Where a phone draws sheets. It is always mounted: Android tells only of changes to the keyboard,
- * so a sheet could not learn of one that is up already.
+ * Where sheets are drawn. It is always mounted: Android tells only of changes to the keyboard, so a
+ * sheet could not learn of one that is up already.
  */
 export function SheetHost(): ReactElement {
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.host}>
-      <View style={styles.hostRoom}>
+      <View id={HOST_ID} style={styles.hostRoom}>
         <PortalHost />
       </View>
     </KeyboardAvoidingView>
@@ -119,7 +120,6 @@ function Panel({ title, variant, onClose, children }: Props): ReactElement {
           </ScrollView>
         </Dialog.Content>
       </View>
-      {Platform.OS === 'web' && <TapCover />}
     </View>
   )
 }
@@ -128,11 +128,7 @@ const styles = StyleSheet.create({
   anchor: { position: 'absolute' },
   host: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   hostRoom: { flex: 1, pointerEvents: 'box-none' },
-  layer: {
-    position: Platform.OS === 'web' ? 'fixed' : 'absolute',
-    inset: 0,
-    pointerEvents: 'auto',
-  } as ViewStyle,
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'auto' },
   backdrop: { backgroundColor: BACKDROP },
   room: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
   middle: { justifyContent: 'center' },
