@@ -1,11 +1,14 @@
 import { draftRecords } from './drafts'
-import { referenceAudioRecord } from './reference-audio'
+import { progressRecords } from './progress'
+import { referenceAudioRecord, unfinishedAudioRecord } from './reference-audio'
 import { scriptRecords } from './scripts'
 import { settingsRecord } from './settings'
 import { takeRecords } from './takes'
 import { termRecords } from './terms'
+import { unsavedScriptRecords } from './unsaved-scripts'
 import { DEFAULT_SETTINGS } from '@/lib/model'
 import FORMAT_1 from '@/test/fixtures/format-1.json'
+import FORMAT_2 from '@/test/fixtures/format-2.json'
 import { storage } from '@/test/mocks/async-storage'
 
 const SETTINGS = 'teleprompter/settings/1'
@@ -40,6 +43,40 @@ test('data stored in format 1 opens whole, and opening it writes nothing', async
     })
     expect([[value].flat(), unreadable]).toMatchObject([stored, 0])
   }
+  expect(storage.values).toEqual(before)
+})
+
+test('format 1 gets the new settings’ defaults, and its drafts count as edited', async () => {
+  expect((await settingsRecord.load()).value).toMatchObject({
+    countdownSeconds: 3,
+    spokenCommands: true,
+    chineseLocale: 'zh-TW',
+  })
+  expect((await draftRecords.load()).value).toMatchObject([{ isEdited: true }])
+})
+
+test('data stored in format 2 opens whole, and opening it writes nothing', async () => {
+  storage.values.clear()
+  for (const [key, record] of Object.entries(FORMAT_2))
+    storage.values.set(key, JSON.stringify(record))
+  const before = new Map(storage.values)
+  const { draft, ...others } = {
+    ...RECORDS,
+    progress: progressRecords,
+    'unsaved-script': unsavedScriptRecords,
+    'unfinished-audio': unfinishedAudioRecord,
+  }
+  for (const [kind, records] of Object.entries(others)) {
+    const { value, unreadable } = await records.load()
+    expect(storage.all(kind)).not.toEqual([])
+    expect([[value].flat(), unreadable]).toEqual([storage.all(kind), 0])
+  }
+  const [{ pages, cues: last, ...head }] = storage.all('draft')
+  const cues = pages.flatMap((page) => FORMAT_2[`teleprompter/draft-cues/t1/${page}`].data.cues)
+  expect(await draft.load()).toEqual({
+    value: [{ ...head, cues: [...cues, ...last] }],
+    unreadable: 0,
+  })
   expect(storage.values).toEqual(before)
 })
 
