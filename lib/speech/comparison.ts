@@ -19,11 +19,11 @@ const NUMBER_WORD =
   /^(?:[零〇一二兩两三四五六七八九十廿卅百千萬万億亿]|zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|(?:twen|thir|four|for|fif|six|seven|eigh|nine)(?:teen|ty)|hundred|thousand|[mb]illion)$/
 const NUMBER_LINK = /^(?:and|oh|point|[點点分之])$/
 
-/** Lines up two versions of a recogniser's text, given how many leading tokens they share. */
+/** Lines up two versions of a recogniser's text. `later` is what follows the tokens that they share. */
 export function compare(earlier: Token[], later: Token[], shared: number): Comparison {
   const comparison: Comparison = { shared, origins: [], kept: shared, hasNewDigits: false }
   let from = shared
-  let to = shared
+  let to = 0
   while (from < earlier.length && to < later.length) {
     const match = matchAt(earlier, later, from, to)
     const step = match ?? skipToMatch(earlier, later, from, to) ?? { earlier: 1, later: 1 }

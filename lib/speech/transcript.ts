@@ -8,15 +8,17 @@ export const EMPTY_TRANSCRIPT: Transcript = { text: '', tokens: [] }
 const ALIGNED_TOKENS = 24
 const MAX_DRIFT = 12
 
-/**
- * Reads a recogniser's next version of its text. Only what changed is tokenised again; `shared`
- * counts the leading tokens that both versions have, and `untouched` those of them whose spelling
- * and punctuation are the same too.
- */
-export function revise(
+/** Reads a recogniser's next version of its text. `shared` counts the leading tokens that both have. */
+export function revise(before: Transcript, text: string): Transcript & { shared: number } {
+  const { untouched, tail, shared } = changedTail(before, text)
+  return { text, tokens: before.tokens.slice(0, untouched).concat(tail), shared }
+}
+
+/** Tokenises only what follows the `untouched` tokens, whose spelling and punctuation are the same. */
+export function changedTail(
   before: Transcript,
   text: string
-): Transcript & { shared: number; untouched: number } {
+): { untouched: number; tail: Token[]; shared: number } {
   let same = Math.min(before.text.length, text.length)
   for (let step = 4; before.text.slice(0, same) !== text.slice(0, same); step *= 2) {
     same = Math.max(0, same - step)
@@ -27,10 +29,9 @@ export function revise(
     countBelow(before.tokens.length, (at) => before.tokens[at].end, same + 1) - 1
   )
   const tail = tokenize(text, untouched === 0 ? 0 : before.tokens[untouched - 1].end)
-  const tokens = before.tokens.slice(0, untouched).concat(tail)
-  let shared = untouched
-  while (shared < tokens.length && tokens[shared].key === before.tokens[shared]?.key) shared++
-  return { text, tokens, shared, untouched }
+  let at = 0
+  while (at < tail.length && tail[at].key === before.tokens[untouched + at]?.key) at++
+  return { untouched, tail, shared: untouched + at }
 }
 
 /**

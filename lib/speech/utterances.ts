@@ -6,8 +6,9 @@ import {
   PAUSE_MS,
   type Change,
 } from './fresh-start'
-import { EMPTY_TRANSCRIPT, revise, type Transcript } from './transcript'
+import { changedTail, type Transcript } from './transcript'
 import { countBelow } from '@/lib/collections'
+import type { Token } from '@/lib/script/tokens'
 
 export type Utterance = {
   /** A partial, its final and its revisions share one id. */
@@ -28,6 +29,9 @@ export type SpeechEvent = Utterance & { type: 'partial' | 'final' | 'revision' }
 /** An utterance as a stretch of the platform's text, up to the token `to`. */
 type Stretch = { id: number; to: number; text: string; startMs: number }
 
+/** A change, with the tokens that replace those after the `untouched`. */
+type Version = Change & { untouched: number; tail: Token[] }
+
 const MS_PER_TOKEN = 250
 const TRAILING_MARKS = /^[^\s\p{Ps}\p{Pi}\p{Sc}#@]*/u
 const INSIDE_NUMBER = /^[.,:]?$/
@@ -37,7 +41,7 @@ const INSIDE_NUMBER = /^[.,:]?$/
  * platform's text exactly: no word is lost, and none is sent twice.
  */
 export class Utterances {
-  private transcript: Transcript = EMPTY_TRANSCRIPT
+  private transcript: Transcript = { text: '', tokens: [] }
   private arrivals: number[] = []
   /** The closed utterances that the platform's text still holds, and may yet revise. */
   private closed: Stretch[] = []
@@ -64,16 +68,14 @@ export class Utterances {
     this.sendsPartials ||= !isMarkedFinal
     // Chrome on Android sends no partials, but marks each guess as a final with no confidence.
     const isFinal = isMarkedFinal && (confidence !== 0 || this.sendsPartials)
-    let next = revise(this.transcript, text)
-    if (next.tokens.length > 0) {
-      let change = this.changeTo(next)
-      if (this.startsAfresh(change, isFinal)) {
+    let next = this.read(text)
+    if (next.later > 0) {
+      if (this.startsAfresh(next, isFinal)) {
         this.end()
-        next = { ...next, shared: 0, untouched: 0 }
-        change = this.changeTo(next)
+        next = this.read(text)
       }
       this.hadPartials ||= !isFinal
-      this.adopt(next, change)
+      this.adopt(text, next)
       this.sendRevisions(next.untouched)
       this.updateOpen(isFinal)
     }
@@ -100,19 +102,23 @@ export class Utterances {
   /** The platform's text is over, and its next result starts from nothing. */
   end(): void {
     this.close()
-    this.transcript = EMPTY_TRANSCRIPT
+    this.transcript = { text: '', tokens: [] }
     this.arrivals = []
     this.closed = []
     this.isSettled = false
     this.hadPartials = false
   }
 
-  private changeTo({ tokens, shared }: Transcript & { shared: number }): Change {
+  /** iOS may send an hour's text each time, so only its changed end is looked at. */
+  private read(text: string): Version {
     const earlier = this.transcript.tokens
+    const { untouched, tail, shared } = changedTail(this.transcript, text)
     return {
-      ...compare(earlier, tokens, shared),
+      ...compare(earlier, tail.slice(shared - untouched), shared),
+      untouched,
+      tail,
       earlier: earlier.length,
-      later: tokens.length,
+      later: untouched + tail.length,
       restMs: this.now() - this.changedAt,
     }
   }
@@ -123,8 +129,10 @@ export class Utterances {
   }
 
   /** Carries each word's time, and the end of each closed utterance, over to the new text. */
-  private adopt(next: Transcript, { shared, origins, earlier, later }: Change): void {
-    this.transcript = next
+  private adopt(text: string, { untouched, tail, shared, origins, earlier, later }: Version): void {
+    this.transcript.text = text
+    this.transcript.tokens.length = untouched
+    for (const token of tail) this.transcript.tokens.push(token)
     if (shared === earlier && shared === later) return
     const carried = origins.map((origin) => this.arrivals[origin])
     this.arrivals.length = shared
