@@ -6,8 +6,8 @@ const NATIVE = 'react-native|@react-native|@rn-primitives|@shopify|expo|@expo|st
 /** Flow, and tests that count on hoisted mocks or replace a mock's exports. */
 const NEEDS_BABEL =
   'node_modules/(react-native|@react-native[^/]*)/|\\.test\\.|/test/(mocks/|set-up)'
-/** These need the real React Native, as every `.tsx` test does. */
-const WITH_VIEWS = '<rootDir>/device/keys/'
+/** These need the real React Native or Babel, as every `.tsx` test does. */
+const WITH_PRESET = '<rootDir>/device/(keys|level)/'
 
 const plain = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
@@ -20,7 +20,7 @@ const belowScreens = (platform) => ({
   ...plain,
   displayName: platform,
   testMatch: ['<rootDir>/(db|device|studio|stores)/**/*.test.ts'],
-  testPathIgnorePatterns: [WITH_VIEWS],
+  testPathIgnorePatterns: [WITH_PRESET],
   globals: { PLATFORM: platform },
   moduleFileExtensions: [`${platform}.ts`, 'ts', 'js', 'json'],
   moduleNameMapper: {
@@ -33,7 +33,7 @@ const belowScreens = (platform) => ({
 const screens = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/**/*.test.tsx', `${WITH_VIEWS}*.test.ts`],
+  testMatch: ['<rootDir>/**/*.test.tsx', `${WITH_PRESET}*.test.ts`],
   modulePathIgnorePatterns: plain.modulePathIgnorePatterns,
   moduleNameMapper: {
     ...plain.moduleNameMapper,
