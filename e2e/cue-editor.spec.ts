@@ -91,6 +91,26 @@ test('a draft names its origin and today’s title, plays a cue, and exports und
   }
 })
 
+test('a take lists the times of its fluffs until they are removed', async ({ app, page }) => {
+  const marks = ['repeat', 'repeat', undefined, 'command', 'repeat']
+  const cues = marks.map((mark, at) => cue(at * 20_500, at * 20_500 + 1200, '早晨', { mark }))
+  await app.open('/draft/draft0', { scripts: [{}], drafts: [{ source: 'take', cues }] })
+  await addRecordings(app)
+  await app.open('/takes')
+  await app
+    .button(/Take 3/)
+    .first()
+    .click()
+  await expect(page.getByTestId('marked-times')).toHaveText(
+    'Said again: 00:00–00:22, 01:22–01:24 Spoken command: 01:01–01:03'
+  )
+  await app.tap(/^Edit subtitles/)
+  await app.tap('Remove marked cues')
+  await app.tap('Go back')
+  await expect(app.button('Share SRT')).toBeVisible()
+  await expect(page.getByTestId('marked-times')).toHaveCount(0)
+})
+
 test('each kind of edit says what it did, and Undo takes them all back', async ({ app }) => {
   const cues = [
     cue(300, 2500, '早晨，各位同學', { heard: '早晨各位朋友' }),

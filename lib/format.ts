@@ -1,18 +1,3 @@
-const dateTime = new Intl.DateTimeFormat('en-GB', {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-  hour: '2-digit',
-  minute: '2-digit',
-})
-const dateTimeToSecond = new Intl.DateTimeFormat('en-GB', {
-  day: 'numeric',
-  month: 'short',
-  year: 'numeric',
-  hour: '2-digit',
-  minute: '2-digit',
-  second: '2-digit',
-})
 const count = new Intl.NumberFormat('en-GB')
 
 /** mm:ss, with the minutes running on past 59. */
@@ -21,10 +6,6 @@ export function formatClock(ms: number): string {
   return [Math.floor(seconds / 60), seconds % 60]
     .map((part) => String(part).padStart(2, '0'))
     .join(':')
-}
-
-export function formatDate(isoDate: string, { toSecond = false } = {}): string {
-  return (toSecond ? dateTimeToSecond : dateTime).format(new Date(isoDate))
 }
 
 export function formatCount(value: number): string {
