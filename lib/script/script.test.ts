@@ -101,7 +101,7 @@ test('terms are validated', () => {
   expect([
     reason(null, ' '),
     reason('a', 'a '),
-    reason('ＨＥＰＴＡ', 'b'),
+    reason('ＨＥＰ ＴＡ', 'b'),
     reason('!', 'b'),
     reason('iphone', 'iPhone'),
   ]).toEqual(['empty', 'sameAsText', 'duplicateHeard', 'noWords', undefined])
