@@ -12,8 +12,10 @@ import { useHidingControls } from './use-hiding-controls'
 import { PlaceButtons } from '@/components/prompter/place-buttons'
 import { StageSignals } from '@/components/prompter/stage-signals'
 import { LiveScript } from '@/components/script-view/live-script'
+import { ToastArea } from '@/components/shell/toast-area'
 import { Touchable } from '@/components/ui/touchable'
 import { useStrings } from '@/hooks/use-strings'
+import { clamp } from '@/lib/collections'
 import { SPACE, STAGE } from '@/lib/theme'
 import { useLockedOrientation } from '@/stores/orientation'
 import { useSettings } from '@/stores/settings'
@@ -21,8 +23,8 @@ import { useStudio } from '@/stores/studio'
 
 /** On its side the panel runs the whole height, and the setting gives its width. */
 const SIDEWAYS_EXTRA = 0.12
-/** What the panel leaves beside it for the clock and the controls. */
-const SIDEWAYS_ROOM = 320
+/** What the panel leaves beside it for the controls, and the clock, which grows with the screen. */
+const SIDEWAYS_ROOM = { least: 320, most: 480 }
 
 /** The script and the controls. They are siblings of the preview, so no file ever holds them. */
 export function CameraOverlay({ onSettings }: { onSettings(): void }): ReactElement {
@@ -46,7 +48,7 @@ export function CameraOverlay({ onSettings }: { onSettings(): void }): ReactElem
     ? {
         width: Math.min(
           lensInset + width * (fraction + SIDEWAYS_EXTRA),
-          width - farInset - SIDEWAYS_ROOM
+          width - farInset - clamp(height * 0.92, SIDEWAYS_ROOM.least, SIDEWAYS_ROOM.most)
         ),
         [isLensOnRight ? 'paddingRight' : 'paddingLeft']: lensInset,
         paddingTop: top,
@@ -75,9 +77,11 @@ export function CameraOverlay({ onSettings }: { onSettings(): void }): ReactElem
         onStartShouldSetResponderCapture={() => (show(), false)}>
         <View style={[styles.middle, isWide && styles.beside]}>
           {isWide && <CornerButtons {...corners} />}
-          <StageSignals />
+          <StageSignals>
+            <ToastArea />
+          </StageSignals>
           <View style={styles.stack}>
-            <ScrollView style={[styles.notices, { maxHeight: height * 0.35 }]}>
+            <ScrollView style={[styles.notices, { maxHeight: height * 0.4 }]}>
               <CameraNotice />
             </ScrollView>
             {!isHidden && <PlaceButtons />}

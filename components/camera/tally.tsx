@@ -30,6 +30,7 @@ export function Tally(): ReactElement {
         <Text
           variant="clock"
           testID="time-left"
+          numberOfLines={1}
           allowFontScaling={false}
           style={[styles.figure, styles.left, isOfTake && sized(22 * scale)]}>
           {left}

@@ -14,6 +14,7 @@ import { SuggestionsSheet } from './suggestions-sheet'
 import { READING_KEYS, useReadingKeys, type KeyActions } from './use-reading-keys'
 import { LiveScript } from '@/components/script-view/live-script'
 import { ReadingSettingsSheet } from '@/components/settings/reading-settings-sheet'
+import { ToastArea } from '@/components/shell/toast-area'
 import { flex, Row } from '@/components/ui/row'
 import { useKeepAwake } from '@/hooks/use-keep-awake'
 import { OnStage } from '@/hooks/use-palette'
@@ -70,12 +71,19 @@ function Stage(): ReactElement {
               <PlaceButtons style={styles.place} />
             </View>
           </View>
-          <ScrollView style={styles.notices} contentContainerStyle={styles.column}>
+          <ScrollView
+            style={styles.notices}
+            contentContainerStyle={[styles.column, isWide && styles.unbounded]}>
             <ReadingBanner />
             <Row style={styles.status}>
               <StatusLine whenIdle={ready} />
             </Row>
           </ScrollView>
+          {isWide && (
+            <View style={styles.toastsBeside}>
+              <ToastArea />
+            </View>
+          )}
         </View>
         {isWide ? (
           <View style={styles.rail}>
@@ -83,7 +91,12 @@ function Stage(): ReactElement {
           </View>
         ) : (
           <View style={[styles.column, styles.bar]}>
-            <ReferenceSwitch />
+            <View>
+              <View style={styles.toastsBelow}>
+                <ToastArea />
+              </View>
+              <ReferenceSwitch />
+            </View>
             <Row>
               <PrompterControls tile={flex.fill} />
             </Row>
@@ -96,6 +109,14 @@ function Stage(): ReactElement {
   )
 }
 
+const OVERLAY = {
+  position: 'absolute',
+  top: 0,
+  bottom: 0,
+  left: 0,
+  right: 0,
+  pointerEvents: 'none',
+} as const
 const BOTTOM: Edge[] = ['bottom']
 
 const styles = StyleSheet.create({
@@ -120,6 +141,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.sm,
     paddingTop: SPACE.xs,
   },
+  unbounded: { maxWidth: '100%' },
+  // Toasts lie over the status line, clear of the script and of a banner's button.
+  toastsBelow: { ...OVERLAY, top: -160 },
+  toastsBeside: { ...OVERLAY, right: 140 },
   status: { paddingHorizontal: SPACE.xs, paddingBottom: SPACE.xs },
   bar: { paddingTop: 0, paddingBottom: SPACE.sm },
   // It hangs from the top, so the tab bar comes and goes below it.

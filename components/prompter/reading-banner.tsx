@@ -1,7 +1,9 @@
 import { useEffect, type ReactElement } from 'react'
+import { StyleSheet } from 'react-native'
 import { Banner } from '@/components/ui/banner'
 import { Button } from '@/components/ui/button'
 import { useStrings } from '@/hooks/use-strings'
+import { useNotices } from '@/stores/notices'
 import { openPermissionSettings } from '@/stores/permissions'
 import { changeSettings, useSettings } from '@/stores/settings'
 import { useReading, useStudio, type StudioSnapshot } from '@/stores/studio'
@@ -19,6 +21,7 @@ export function ReadingBanner(): ReactElement | null {
     ({ spokenCommands, hasSeenCommandsTip, followMode }) =>
       spokenCommands && !hasSeenCommandsTip && followMode !== 'fixed'
   )
+  const isToasting = useNotices(({ toast }) => toast?.message === text.voiceUnavailable)
   const isWaiting = useStudio(isBeforeReading)
 
   if (isDemo)
@@ -32,6 +35,8 @@ export function ReadingBanner(): ReactElement | null {
   }
   if (obstacle === 'android-12-recording' || obstacle === 'off-while-filming')
     return <Banner message={text.obstacles[obstacle]} />
+  // The banner's reason follows the toast, since a small screen has no room for both.
+  if (obstacle && isToasting) return <Button {...tryVoice} style={styles.alone} />
   if (obstacle) return <Banner message={text.obstacles[obstacle]} action={tryVoice} />
   if (hasOffer) return <Button variant="primary" label={text.continueHere} onPress={studio.next} />
   if (isSilent) {
@@ -61,3 +66,5 @@ function isBeforeReading({ reading, take }: StudioSnapshot): boolean {
 function markTipSeen(): void {
   changeSettings({ hasSeenCommandsTip: true })
 }
+
+const styles = StyleSheet.create({ alone: { alignSelf: 'flex-end' } })

@@ -1,8 +1,7 @@
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import SkipBack from 'lucide-react-native/icons/skip-back'
-import { useEffect, useState, type ReactElement } from 'react'
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react'
 import { AccessibilityInfo, StyleSheet, useWindowDimensions, View } from 'react-native'
-import { ToastArea } from '@/components/shell/toast-area'
 import { Icon } from '@/components/ui/icon'
 import { Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
@@ -13,12 +12,12 @@ import { useStudio, type Reading } from '@/stores/studio'
 const COMMAND_SHOWN_MS = 1500
 const COMMAND_ICONS = { reread: RotateCcw, back: SkipBack }
 
-/** Takes the free room of its parent, for toasts and for what must be seen from the tripod. */
-export function StageSignals(): ReactElement {
+/** Takes the free room of its parent, for what must be seen from the tripod. */
+export function StageSignals({ children }: { children?: ReactNode }): ReactElement {
   const countdown = useStudio(({ countdown }) => countdown)
   return (
     <View style={styles.room}>
-      <ToastArea />
+      {children}
       {countdown !== null && <Countdown seconds={countdown} />}
       <CommandTaken />
     </View>
