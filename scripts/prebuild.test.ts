@@ -115,6 +115,7 @@ test('Android asks only for what the app uses, with every library’s manifest m
   const names = new Set(entries.map(({ $ }) => $['android:name']))
   for (const { $ } of entries) if ($['tools:node'] === 'remove') names.delete($['android:name'])
   assert.deepEqual([...names].map((name) => name.replace('android.permission.', '')).sort(), [
+    'ACCESS_NETWORK_STATE',
     'CAMERA',
     'INTERNET',
     'MODIFY_AUDIO_SETTINGS',
