@@ -193,7 +193,7 @@ test('the demo reads itself with no microphone and saves nothing', async ({ app,
   await expect(app.button('Start over')).toBeVisible({ timeout: 60_000 })
   expect(await page.evaluate(() => (window as any).speech)).toBeUndefined()
   const keys = await page.evaluate(() => Object.keys(localStorage))
-  expect(keys.filter((key) => !key.startsWith('teleprompter/log/'))).toEqual([])
+  expect(keys.filter((key) => key !== 'teleprompter/log')).toEqual([])
 })
 
 test('fixed scroll moves on every frame and never backwards', async ({ app, page }) => {
