@@ -14,6 +14,8 @@ const RECENT_LEVELS = 100
 const KEPT_LEVELS = 1200
 const KEPT_ONSETS = 200
 const LEAST_QUIET_MS = 150
+/** A click, a knock or a ticking clock is over sooner. */
+const LEAST_SOUND_MS = 270
 const TELLING_QUIET_MS = 1000
 const LEAST_REST_MS = 300
 const NEAR_MS = 300
@@ -25,7 +27,9 @@ export class Delay {
   private levels: number[] = []
   private times: number[] = []
   private scanned = 0
-  private loudAt = -Infinity
+  /** The latest unbroken sound, and the end of the last one that was long enough to be speech. */
+  private sound = { startMs: -Infinity, endMs: -Infinity }
+  private spokenUntil = -Infinity
   private onsets: Onset[] = []
   private readonly votes = new Float32Array((MOST_DELAY_MS - LEAST_DELAY_MS) / STEP_MS)
 
@@ -93,9 +97,13 @@ export class Delay {
       if (levels[at] < threshold) continue
       // A level tells of the time since the one before it.
       const atMs = Math.max(times[at - 1], times[at] - LEAST_QUIET_MS)
-      const quietMs = atMs - Math.max(this.loudAt, times[0])
-      if (quietMs >= LEAST_QUIET_MS) this.onsets.push({ atMs, quietMs })
-      this.loudAt = times[at]
+      if (atMs - this.sound.endMs >= LEAST_QUIET_MS) this.sound.startMs = atMs
+      this.sound.endMs = times[at]
+      const { startMs, endMs } = this.sound
+      if (endMs - startMs < LEAST_SOUND_MS) continue
+      const quietMs = startMs - Math.max(this.spokenUntil, times[0])
+      if (quietMs >= LEAST_QUIET_MS) this.onsets.push({ atMs: startMs, quietMs })
+      this.spokenUntil = endMs
     }
     this.scanned = levels.length
     this.onsets = this.onsets.slice(-KEPT_ONSETS)

@@ -1,5 +1,12 @@
-import { changesMeaning, partsHeardNumber, partsWrittenNumber, type Side } from './meaning'
-import { edgeAt, positionsFrom } from './script-text'
+import { weighCircumstances } from './circumstances'
+import {
+  changesMeaning,
+  isFigure,
+  partsHeardNumber,
+  partsWrittenNumber,
+  type Side,
+} from './meaning'
+import { edgeAt, NO_EDGE, positionsFrom, SENTENCE_EDGE } from './script-text'
 import { scoreStarts } from './sounds'
 import { PAUSE_MS, type Heard } from './timing'
 import { WEIGHTS } from './weights'
@@ -22,26 +29,20 @@ export type Hearing = { index: ScriptIndex; heard: Heard[]; noise: number }
 type Reach = { heard: number; written: number; score: number }
 
 const MAX_TOKENS = 40
+const MAX_DROPPED = 4
 const IN_NUMBER = 20
 /** Past this share of misheard words, one stray "no" or "two" is no evidence of anything. */
 const UNRELIABLE = 0.4
 
 /** Decides how much of a gap was the script misheard, and how much the reader's own words. */
 export function readGap(hearing: Hearing, gap: Gap): Passage[] {
-  const { index, heard } = hearing
+  const { index, heard, noise } = hearing
   const { heardFrom, heardTo, from, to } = gap
   const length = heardTo - heardFrom
   const count = Math.min(length, MAX_TOKENS)
-  const room = Math.ceil(count * 1.5) + 2
+  const room = Math.ceil(count * 1.5) + MAX_DROPPED
   const ahead = positionsFrom(index.script, from, room)
   const behind = to === null ? [] : positionsFrom(index.script, to, -room)
-  // A Chinese recogniser mishears English words far more often than Chinese ones.
-  const isForeign =
-    index.language.locale !== 'en-US' &&
-    [...ahead.slice(0, 2), ...behind.slice(0, 2)].some(
-      (at) => index.units[at].isWord && at >= from && at < (to ?? Infinity)
-    )
-  const noise = hearing.noise + (isForeign ? WEIGHTS.foreign : 0)
   const said = heard.slice(heardFrom, heardTo).map(({ unit }) => unit)
   const written = (positions: number[]): Unit[] => positions.map((at) => index.units[at])
   const forward = scoreStarts(said.slice(0, count), written(ahead), noise, false)
@@ -55,7 +56,9 @@ export function readGap(hearing: Hearing, gap: Gap): Passage[] {
     positions.map((at) =>
       partsWrittenNumber(index, at)
         ? IN_NUMBER
-        : [0, WEIGHTS.atComma, WEIGHTS.inClause][edgeAt(index.script, at)]
+        : edgeAt(index.script, at) === SENTENCE_EDGE
+          ? 0
+          : WEIGHTS.inSentence
     )
   const leaving = edgeCosts([from, ...ahead.map((at) => at + 1)])
   const joining = to === null ? [0] : edgeCosts([to, ...behind])
@@ -75,14 +78,10 @@ export function readGap(hearing: Hearing, gap: Gap): Passage[] {
     }
   }
 
-  const isAtOneEdge = to !== null && (leaving[0] === 0) !== (joining[0] === 0)
-  const whole =
-    (forward[length]?.[between] ?? -Infinity) +
-    timeEvidence(heard, gap, between - length) +
-    (between === length ? WEIGHTS.sameLength * noise : 0) +
-    (between > length && isAtOneEdge ? WEIGHTS.clippedEdge : 0)
-  if (whole >= best.score) {
-    const meetings = meetingsOf(hearing, gap, ahead.slice(0, between), forward, backward)
+  const sounds = forward[length]?.[between]
+  const positions = ahead.slice(0, between)
+  if (sounds !== undefined && sounds + weighCircumstances(hearing, gap, positions) >= best.score) {
+    const meetings = meetingsOf(hearing, gap, positions, forward, backward)
     return meetings.flatMap((passage) => unlessChanged(hearing, passage))
   }
   const [ownFrom, ownTo] = [heardFrom + best.head.heard, heardTo - best.tail.heard]
@@ -104,9 +103,32 @@ export function isChanged({ index, heard, noise }: Hearing, passage: Passage): b
   return changesMeaning(said, { units, next: index.units[positions[positions.length - 1] + 1] })
 }
 
+/** What was heard wins where the meaning hangs on it: up to the nearest words that both sides have. */
 function unlessChanged(hearing: Hearing, passage: Passage): Passage[] {
-  const kept = isChanged(hearing, passage) ? { ...passage, positions: null } : passage
-  return kept.heardTo > kept.heardFrom || kept.positions?.length ? [kept] : []
+  const { heardFrom, heardTo, positions } = passage
+  if (heardTo === heardFrom && !positions?.length) return []
+  if (!positions || !isChanged(hearing, passage)) return [passage]
+  const shared = positions.findIndex((position, at) => {
+    const { unit } = hearing.heard[heardFrom + at] ?? {}
+    return (
+      heardFrom + at < heardTo && unit?.key === hearing.index.units[position].key && !isFigure(unit)
+    )
+  })
+  if (shared < 0) return heardTo > heardFrom ? [{ ...passage, positions: null }] : []
+  const middle = heardFrom + shared
+  return [
+    ...unlessChanged(hearing, {
+      heardFrom,
+      heardTo: middle,
+      positions: positions.slice(0, shared),
+    }),
+    { heardFrom: middle, heardTo: middle + 1, positions: [positions[shared]] },
+    ...unlessChanged(hearing, {
+      heardFrom: middle + 1,
+      heardTo,
+      positions: positions.slice(shared + 1),
+    }),
+  ]
 }
 
 /** For each number of heard tokens, the best place in the script to stop at. */
@@ -125,23 +147,10 @@ function bestReaches(
 }
 
 function strayingCost(own: number, unsaid: number, noise: number): number {
-  const { adding, skipping, rewording, repeating, doubt } = WEIGHTS
-  if (unsaid < 0) return repeating + doubt * noise
   if (own === 0 && unsaid === 0) return 0
-  return (own === 0 ? skipping : unsaid === 0 ? adding : rewording) + doubt * noise
-}
-
-/** Words that the recogniser dropped still took their time, and words that the reader left out did not. */
-function timeEvidence(heard: Heard[], { heardFrom, heardTo }: Gap, unheard: number): number {
-  if (unheard <= 0 || unheard === Infinity || heardTo === heard.length) return 0
-  // A pause shows before the first word of the result that holds it.
-  let first = heardFrom
-  while (first > 0 && !heard[first].leads) first--
-  const around = heard.slice(first, heardTo + 1)
-  if (around.some(({ opens }) => opens)) return 0
-  const spareMs = around.reduce((sum, { restMs }) => sum + restMs, 0)
-  const share = Math.min(1, spareMs / (unheard * WEIGHTS.leastWordMs))
-  return Math.min(unheard, 3) * (share * WEIGHTS.inTime - (1 - share) * WEIGHTS.noTime)
+  const { adding, skipping, rewording, repeating, doubt } = WEIGHTS
+  const cost = unsaid < 0 ? repeating : own === 0 ? skipping : unsaid === 0 ? adding : rewording
+  return cost + doubt * noise + (unsaid === 1 ? WEIGHTS.skippingOne : 0)
 }
 
 function countBefore(positions: number[], limit: number, room: number): number {
@@ -161,7 +170,7 @@ function meetingsOf(
   const passages: Passage[] = []
   let [taken, written] = [0, 0]
   for (let at = 1; at < positions.length; at++) {
-    if (edgeAt(index.script, positions[at]) === 2) continue
+    if (edgeAt(index.script, positions[at]) === NO_EDGE) continue
     const fit = (count: number): number =>
       forward[count][at] +
       (backward[length - count]?.[positions.length - at] ?? -Infinity) +

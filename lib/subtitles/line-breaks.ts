@@ -3,15 +3,23 @@ import { AT_PAUSE, cutCost, endsSentence, IN_WORD, isHan, partGap } from './cuts
 import type { Word } from './words'
 import { countCharacters } from '@/lib/script/limits'
 
+/** Measures a line of words. Its width is infinite if it is too long for a cue. */
+type Ruler = {
+  widthOf(start: number, end: number): number
+  isCrowded(start: number, end: number): boolean
+}
+
 /** In Chinese characters. A clause may run a little over, sooner than be cut between words. */
 const LINE_WIDTH = 20
 const CLAUSE_WIDTH = 22
+/** More Chinese characters than this are cut at a comma, where there is one. */
+const EASY_COUNT = 16
 const NARROW = LINE_WIDTH / MAX_CUE_LENGTH
 /** A sentence that is over sooner than this shares its cue with the next. */
 const BRIEF_MS = 750
 const LONG_PAUSE_MS = 1500
-/** In the units of `cutCost`: for the room that a line leaves, a brief line, and an overrun. */
-const [UNEVEN, BRIEF, OVERRUN] = [3, 6, 4]
+/** In the units of `cutCost`: for the room that a line leaves, and a line that is brief, crowded or over. */
+const [UNEVEN, BRIEF, CROWDED, OVERRUN] = [3, 6, 4.5, 4]
 
 /** The first word of each cue. */
 export function findCuts(words: Word[]): number[] {
@@ -39,8 +47,8 @@ function mustCut(words: Word[], from: number, at: number): boolean {
 
 /** The cheapest cuts that leave every line within its limits. */
 function breakSentence(words: Word[], from: number, to: number): number[] {
-  const widthOf = measure(words, from, to)
-  if (widthOf(from, to) <= LINE_WIDTH) return [from]
+  const { widthOf, isCrowded } = measure(words, from, to)
+  if (widthOf(from, to) <= LINE_WIDTH && !isCrowded(from, to)) return [from]
 
   // Only a clause that is too long itself is cut between words.
   const places = [from]
@@ -62,7 +70,10 @@ function breakSentence(words: Word[], from: number, to: number): number[] {
       const room = 1 - width / LINE_WIDTH
       const isBrief = words[end - 1].endMs - words[places[first]].startMs < BRIEF_MS
       const total =
-        totals[first] + (room < 0 ? OVERRUN : UNEVEN * room * room) + (isBrief ? BRIEF : 0)
+        totals[first] +
+        (room < 0 ? OVERRUN : UNEVEN * room * room) +
+        (isBrief ? BRIEF : 0) +
+        (isCrowded(places[first], end) ? CROWDED : 0)
       if (total < least) [least, previous[last]] = [total, first]
     }
     totals[last] =
@@ -73,8 +84,7 @@ function breakSentence(words: Word[], from: number, to: number): number[] {
   return cuts.reverse()
 }
 
-/** Gives the width of a line of these words, or infinity if it is too long for a cue. */
-function measure(words: Word[], from: number, to: number): (start: number, end: number) => number {
+function measure(words: Word[], from: number, to: number): Ruler {
   // Up to where a cut before each word would end a line, and where it would begin the next.
   const ends: number[] = []
   const starts: number[] = []
@@ -91,11 +101,16 @@ function measure(words: Word[], from: number, to: number): (start: number, end: 
     length += text.length > 1 ? countCharacters(text) : 1
     hanBefore.push(hanBefore[at - from] + (isHan(text) ? 1 : 0))
   }
-  return (start, end) => {
-    const count = ends[end - from] - starts[start - from]
-    const han = hanBefore[end - from] - hanBefore[start - from]
-    const isLong =
-      count > MAX_CUE_LENGTH || words[end - 1].endMs - words[start].startMs > MAX_CUE_MS
-    return isLong ? Infinity : han + (count - han) * NARROW
+  const hanIn = (start: number, end: number): number =>
+    hanBefore[end - from] - hanBefore[start - from]
+  return {
+    isCrowded: (start, end) => hanIn(start, end) > EASY_COUNT,
+    widthOf(start, end) {
+      const count = ends[end - from] - starts[start - from]
+      const han = hanIn(start, end)
+      const isLong =
+        count > MAX_CUE_LENGTH || words[end - 1].endMs - words[start].startMs > MAX_CUE_MS
+      return isLong ? Infinity : han + (count - han) * NARROW
+    },
   }
 }

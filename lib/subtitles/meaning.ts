@@ -68,7 +68,7 @@ export function partsWrittenNumber({ units, script }: ScriptIndex, at: number): 
   return isFigure(units[at]) && isFigure(units[at - 1]) && edgeAt(script, at) === NO_EDGE
 }
 
-function isFigure(unit: Unit | undefined): boolean {
+export function isFigure(unit: Unit | undefined): boolean {
   return unit !== undefined && FIGURE_KEYS.has(unit.key)
 }
 

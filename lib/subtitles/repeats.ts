@@ -5,10 +5,15 @@ import type { ParsedScript } from '@/lib/script/parse'
 /** So much of an attempt must be said again before it can go. */
 const SAID_AGAIN = 0.7
 const LEAST_WORDS = 2
+/** Fewer words than this may be chance, unless the reader starts again soon and close by. */
+const FIRM_WORDS = 6
+const CLOSE_BY = 60
+/** More of the reader's own words than this are no apology, but something that they meant to say. */
+const MAX_APOLOGY = 14
 
 /**
- * Marks each attempt that the reader went back over, with whatever they said before starting
- * again. A word that changes is copied; the others stay the same objects.
+ * Marks each attempt that the reader went back over, with the few words that they said before
+ * starting again. A word that changes is copied; the others stay the same objects.
  */
 export function markRepeats(script: ParsedScript, words: Word[]): Word[] {
   const marked = [...words]
@@ -16,11 +21,18 @@ export function markRepeats(script: ParsedScript, words: Word[]): Word[] {
   let restart = Infinity
   for (let to = words.length; to > 0;) {
     const from = attemptStart(script, words, to, restart)
-    const read = words.slice(from, to).filter(({ position }) => position >= 0)
+    const attempt = words.slice(from, to)
+    const read = attempt.filter(({ position }) => position >= 0)
     const again = read.filter(({ position }) => saidLater.has(position)).length
-    const isRepeat = again >= LEAST_WORDS && again >= SAID_AGAIN * read.length
-    for (let at = from; at < to && isRepeat; at++) {
-      if (!words[at].mark) marked[at] = { ...words[at], mark: 'repeat' }
+    const readTo = from + attempt.findLastIndex(({ position }) => position >= 0) + 1
+    const isApology = to - readTo <= MAX_APOLOGY
+    const isFirm =
+      again >= FIRM_WORDS ||
+      (again >= LEAST_WORDS && isApology && read[0].position - restart <= CLOSE_BY)
+    if (isFirm && again >= SAID_AGAIN * read.length) {
+      for (let at = from; at < (isApology ? to : readTo); at++) {
+        if (!words[at].mark) marked[at] = { ...words[at], mark: 'repeat' }
+      }
     }
     for (const { position } of read) saidLater.add(position)
     restart = Math.min(restart, read[0]?.position ?? Infinity)

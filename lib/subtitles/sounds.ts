@@ -21,6 +21,7 @@ const RESPELLINGS: [RegExp, string][] = [
   [/(.)\1/g, '$1'],
 ]
 const FAMILIES = ['aeiouyw', 'bpfv', 'dtT', 'gkh', 'szcjqxS', 'mnlr']
+const VOWELS = 1
 const FAMILY = new Uint8Array(128)
 FAMILIES.forEach((letters, at) => {
   for (const letter of letters) FAMILY[letter.charCodeAt(0)] = at + 1
@@ -46,12 +47,13 @@ export function scoreStarts(
   const turn = (sounds: string[]): string[] =>
     isBackward ? sounds.map((sound) => sound.split('').reverse().join('')) : sounds
   const [heard, written] = [turn(soundsOf(said, script)), turn(soundsOf(script, said))]
-  const leniency = WEIGHTS.leniency * noise
+  const leniency = WEIGHTS.leniency * noise ** 2
   const letters = written.join('')
   const ends = [0]
   for (const sound of written) ends.push(ends[ends.length - 1] + sound.length)
-  const { extra, missing } = WEIGHTS
-  const [same, near, far] = [WEIGHTS.same, WEIGHTS.near + leniency, WEIGHTS.far + leniency]
+  const { same } = WEIGHTS
+  const [extra, missing] = [WEIGHTS.extra + leniency / 2, WEIGHTS.missing + leniency / 2]
+  const far = WEIGHTS.unlike + leniency
   const row = new Float32Array(letters.length + 1).fill(-Infinity)
   for (let at = 0; at <= Math.min(BAND, letters.length); at++) row[at] = at * missing
   const scores = [ends.map((end) => row[end])]
@@ -61,6 +63,7 @@ export function scoreStarts(
     for (let letter = 0; letter < sound.length; letter++) {
       const code = sound.charCodeAt(letter)
       const family = FAMILY[code] || -1
+      const near = (family === VOWELS ? WEIGHTS.otherVowel : WEIGHTS.likeConsonant) + leniency
       const first = Math.max(0, ++count - BAND - 1)
       const last = Math.min(letters.length, count + BAND)
       let diagonal = row[first]

@@ -160,6 +160,24 @@ test('a spoken command is marked as one', () => {
   ])
 })
 
+test('an introduction that shares a few words with the script is no repeat', () => {
+  const intro = [
+    'today we are',
+    'on holiday and my cat has just knocked the lamp over so please bear with me for a moment',
+  ]
+  const { cues } = read(REVIEW, [...intro, 'welcome back today we are testing a new camera'])
+  expect(cues.filter(({ mark }) => mark)).toEqual([])
+})
+
+test('a ticking clock is not taken for speech', () => {
+  const subtitler = createSubtitler({ script: SHOW, locale: 'zh-HK' })
+  for (let atMs = 0; atMs <= 3000; atMs += 100) {
+    subtitler.feed({ atMs, level: atMs % 500 === 0 ? -10 : -60 })
+  }
+  subtitler.feed({ atMs: 3000, text: '大家好', isFinal: true })
+  expect(subtitler.finish(4000)[0].startMs).toBe(3000 - 500 - 3 * 240)
+})
+
 test('a sentence that the script has twice is no repeat', () => {
   expect(shown('大家一齊加油。大家一齊加油。多謝。', ['大家一齊加油', '大家一齊加油'])).toEqual([
     '大家一齊加油。',

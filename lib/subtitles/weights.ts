@@ -1,31 +1,37 @@
-/** Evidence that a stretch was read from the script, as log odds. See docs/subtitles.md. */
+/**
+ * Evidence that a stretch was read from the script, as log odds. "Noise" is the share of words that
+ * the recogniser has been mishearing. docs/subtitles.md says how these were chosen.
+ */
 export const WEIGHTS = {
-  /** Per letter of sound: the same, of one family, another, heard only, and written only. */
-  same: 0.8,
-  near: -1.05,
-  far: -2.05,
+  /** Per letter of sound: the same, a like consonant, another vowel, and anything else. */
+  same: 0.75,
+  likeConsonant: -0.45,
+  otherVowel: -0.95,
+  unlike: -1.85,
+  /** Per letter that only one side has. */
   extra: -1.2,
-  missing: -1.2,
-  /** Added to an unlike letter, times the share of words that this recogniser mishears. */
-  foreign: 0.5,
-  sameLength: 3,
-  clippedEdge: 2.05,
-  leniency: 1.35,
+  missing: -1,
+  /** Added to an unlike letter, and half of it to a lone one, times the noise squared. */
+  leniency: 4,
 
-  /** The reader says something else, passes over text, does both, or goes back. */
-  adding: 0.75,
-  skipping: 1.1,
-  rewording: 1.7,
-  repeating: 3.7,
-  /** Added to each of those, times the same share. */
-  doubt: 6.1,
-  /** Leaving or rejoining the script away from a sentence's end, and with no pause. */
-  atComma: 1.75,
-  inClause: 1.45,
-  noPause: 0.05,
+  /** What it costs to suppose that the reader added words, left some out, did both, or went back. */
+  adding: 0.85,
+  skipping: 0.5,
+  rewording: 0.85,
+  repeating: 4.4,
+  /** Added where a single word is left out, and to each of those times the noise. */
+  skippingOne: 1,
+  doubt: 6,
+  /** Added for leaving or rejoining the script inside a sentence, and with no pause. */
+  inSentence: 1.15,
+  noPause: 0.3,
 
-  /** Per word that was not heard: there was time to say it, at this length, or there was none. */
-  inTime: 0.25,
-  noTime: 1.45,
-  leastWordMs: 503.9,
+  /** For a gap being all the script's: as many words on both sides, and per English word in Chinese. */
+  sameLength: 0.5,
+  foreign: 4,
+  /** For unheard words at a sentence's edge: beside misheard ones, and by themselves. */
+  clippedWithMisheard: 4,
+  clipped: 1.7,
+  /** Per unheard word, as far as there was just the time to say it, or none. */
+  time: 2.75,
 }

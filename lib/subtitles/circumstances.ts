@@ -1,0 +1,48 @@
+import type { Gap, Hearing } from './gaps'
+import { CLAUSE_EDGE, edgeAt, SENTENCE_EDGE } from './script-text'
+import { WEIGHTS } from './weights'
+import { clamp } from '@/lib/collections'
+
+const WORD_MS = 260
+/** A reader's usual rest, and how much it varies: within a clause, at a comma and at a full stop. */
+const [JITTER_MS, COMMA_MS, STOP_MS] = [130, 300, 600]
+
+/**
+ * What speaks for a gap being all the script's, apart from its sounds. `positions` are the script's
+ * tokens between its ends.
+ */
+export function weighCircumstances(hearing: Hearing, gap: Gap, positions: number[]): number {
+  const { script, language, units } = hearing.index
+  const unheard = positions.length - (gap.heardTo - gap.heardFrom)
+  // A Chinese recogniser often writes an English word in characters that are little like it.
+  const words = language.locale === 'en-US' ? [] : positions.filter((at) => units[at].isWord)
+  const foreign = words.length * 2 >= positions.length ? WEIGHTS.foreign * words.length : 0
+  if (unheard < 0) return foreign
+  if (unheard === 0) return foreign + WEIGHTS.sameLength
+
+  const edges = [...positions, gap.to!].map((at) => edgeAt(script, at))
+  const stops = edges.filter((edge) => edge === SENTENCE_EDGE).length
+  const commas = edges.filter((edge) => edge === CLAUSE_EDGE).length
+  if (stops + commas > 1 && unheard === positions.length) return -Infinity
+  // Recognisers clip the first and last words of a sentence more than others.
+  const atEdge = gap.heardTo > gap.heardFrom ? WEIGHTS.clippedWithMisheard : WEIGHTS.clipped
+  const clipped = stops === 1 ? atEdge : 0
+  return clipped + weighTime(hearing, gap, unheard, stops * STOP_MS + commas * COMMA_MS)
+}
+
+/** Words that the recogniser dropped still took their time, and words that the reader left out did not. */
+function weighTime({ heard }: Hearing, gap: Gap, unheard: number, usualRestMs: number): number {
+  // A pause shows before the first word of the result that holds it.
+  let first = gap.heardFrom
+  while (first > 0 && !heard[first].leads) first--
+  const around = heard.slice(first, gap.heardTo + 1)
+  if (around.some(({ opens }) => opens)) return 0
+  const spareMs = around.reduce((sum, { restMs }) => sum + restMs, -usualRestMs)
+  const neededMs = unheard * WORD_MS
+  const spread = JITTER_MS + usualRestMs / 3 + neededMs / 8
+  // Any longer is the reader hesitating, which speaks for neither.
+  const ifSkipped = Math.min(Math.abs(spareMs) / spread, 3) ** 2
+  const ifSaid = ((spareMs - neededMs) / spread) ** 2
+  const odds = clamp((ifSkipped - ifSaid) / 9, -1, 1)
+  return unheard * odds * WEIGHTS.time
+}
