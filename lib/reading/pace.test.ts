@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { PaceMeter } from './pace'
 import { runningTime } from './running-time'
 import { DEFAULT_SETTINGS } from '@/lib/model'

@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 import { advance, IDLE, type TakeEvent } from './machine'
 import { SoundWatch } from './sound-watch'
 import { videoZero } from './video-zero'
