@@ -102,6 +102,12 @@ test('Start over, a rehearsal and Discard all leave the next take at its start',
   await app.tapInDialog('Discard')
   await app.expectShaded('current', '今日上地理堂！')
   expect(await secondsOn(app, 'elapsed')).toBe(clock)
+
+  await film(app, '今日上地理堂請打開課本第五頁我哋先講香港嘅山脈跟住再睇河流同水塘')
+  await app.tap('Close')
+  await app.tap('Start over')
+  await app.expectShaded('current', FIRST)
+  await expect(app.button('Rehearse')).toBeVisible()
 })
 
 test('a new user is told once about spoken commands', async ({ app, page }) => {

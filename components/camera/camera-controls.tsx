@@ -25,6 +25,7 @@ export function CameraControls({ isUpright, isFullScreen, onFullScreen }: Props)
     start: phase === 'recording' ? prompter.start : text.rehearse,
     pause: text.pauseReading,
     resume: text.resumeReading,
+    startOver: phase === 'idle' ? text.rehearse : prompter.startOver,
   })
   const pair = [styles.pair, isUpright ? styles.uprightPair : styles.flatPair]
   return (

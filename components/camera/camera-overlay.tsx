@@ -61,9 +61,45 @@ export function CameraOverlay({ onSettings }: { onSettings(): void }): ReactElem
     marginRight: SPACE.sm + (isWide && isLensOnRight ? 0 : right),
   }
   const corners = { isHidden, onSettings }
+  const signals = (
+    <StageSignals>
+      <ToastArea />
+    </StageSignals>
+  )
+  const readouts = (
+    <View style={styles.readouts}>
+      <ScrollView style={[styles.notices, { maxHeight: height * 0.4 }]}>
+        <CameraNotice />
+      </ScrollView>
+      {!isHidden && <PlaceButtons showsAtEnd />}
+      {!isHidden && <CameraStatus />}
+      {isWide ? (
+        <Tally />
+      ) : (
+        <CornerButtons {...corners}>
+          <Tally />
+        </CornerButtons>
+      )}
+    </View>
+  )
+  const controls = (
+    <View testID="camera-controls" style={isWide ? styles.rail : styles.bar}>
+      {!isHidden && (
+        <CameraControls
+          isUpright={isWide}
+          isFullScreen={isFullScreen}
+          onFullScreen={setFullScreen}
+        />
+      )}
+    </View>
+  )
+  function keepShown(): false {
+    if (isFullScreen && !isHidden) show()
+    return false
+  }
 
   return (
-    <View style={[styles.overlay, { flexDirection }]}>
+    <View style={[styles.overlay, { flexDirection }]} onStartShouldSetResponderCapture={keepShown}>
       <StatusBar style="light" hidden={isHidden} />
       <View testID="script-panel" style={panel}>
         <View style={[styles.shade, { opacity }]} />
@@ -72,39 +108,25 @@ export function CameraOverlay({ onSettings }: { onSettings(): void }): ReactElem
       {isHidden && (
         <Touchable aria-label={showControls} style={StyleSheet.absoluteFill} onPress={show} />
       )}
-      <View
-        style={[styles.rest, isWide && styles.beside, margins, { flexDirection }]}
-        onStartShouldSetResponderCapture={() => (show(), false)}>
-        <View style={[styles.middle, isWide && styles.beside]}>
-          {isWide && <CornerButtons {...corners} />}
-          <StageSignals>
-            <ToastArea />
-          </StageSignals>
-          <View style={styles.stack}>
-            <ScrollView style={[styles.notices, { maxHeight: height * 0.4 }]}>
-              <CameraNotice />
-            </ScrollView>
-            {!isHidden && <PlaceButtons />}
-            {!isHidden && <CameraStatus />}
-            {isWide ? (
-              <Tally />
-            ) : (
-              <CornerButtons {...corners}>
-                <Tally />
-              </CornerButtons>
-            )}
+      {isWide ? (
+        <View style={[styles.dock, styles.fill, margins, { flexDirection }]}>
+          <View style={styles.fill}>
+            <CornerButtons {...corners} />
+            {signals}
+            {readouts}
           </View>
+          {controls}
         </View>
-        <View testID="camera-controls" style={isWide ? styles.rail : styles.bar}>
-          {!isHidden && (
-            <CameraControls
-              isUpright={isWide}
-              isFullScreen={isFullScreen}
-              onFullScreen={setFullScreen}
-            />
-          )}
-        </View>
-      </View>
+      ) : (
+        <>
+          {signals}
+          {/* Nothing in here may grow: on a phone it would take the whole height, and the panel's. */}
+          <View style={[styles.dock, margins]}>
+            {readouts}
+            {controls}
+          </View>
+        </>
+      )}
       <RecordingEdge />
     </View>
   )
@@ -116,10 +138,9 @@ const COLUMN = { ...THROUGH, width: '100%', maxWidth: 440, alignSelf: 'center' }
 const styles = StyleSheet.create({
   overlay: { flex: 1 },
   shade: { ...StyleSheet.absoluteFill, backgroundColor: STAGE.ground },
-  rest: { ...THROUGH, flexGrow: 1, gap: SPACE.xs },
-  middle: { ...THROUGH, flexGrow: 1 },
-  beside: { flexBasis: 0, flexShrink: 1 },
-  stack: { ...COLUMN, flexShrink: 1, gap: SPACE.sm - 2 },
+  dock: { ...THROUGH, gap: SPACE.xs },
+  fill: { ...THROUGH, flex: 1 },
+  readouts: { ...COLUMN, flexShrink: 1, gap: SPACE.sm - 2 },
   notices: { flexGrow: 0 },
   bar: { ...COLUMN, height: SHUTTER_SIZE },
   rail: { ...THROUGH, width: SHUTTER_SIZE },

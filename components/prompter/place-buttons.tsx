@@ -9,10 +9,12 @@ import { useStrings } from '@/hooks/use-strings'
 import { useStudio, type StudioSnapshot } from '@/stores/studio'
 import { studio } from '@/studio'
 
-/** What can be done with a reading that has stopped part of the way through. */
-export function PlaceButtons({ style }: { style?: ViewStyle }): ReactElement | null {
+type Props = { style?: ViewStyle; showsAtEnd?: boolean }
+
+/** What can be done with a reading that has stopped past its start. */
+export function PlaceButtons({ style, showsAtEnd = false }: Props): ReactElement | null {
   const text = useStrings().prompter
-  const isShown = useStudio(hasStoppedMidway)
+  const isShown = useStudio((snapshot) => hasStopped(snapshot, showsAtEnd))
   // The Editor is another screen, and leaving this one would end a take.
   const canEdit = useStudio(({ take, reading }) => take.phase === 'idle' && !reading.isDemo)
   if (!isShown) return null
@@ -31,8 +33,9 @@ export function PlaceButtons({ style }: { style?: ViewStyle }): ReactElement | n
   )
 }
 
-function hasStoppedMidway({ reading, countdown, take }: StudioSnapshot): boolean {
+function hasStopped({ reading, countdown, take }: StudioSnapshot, orEnded: boolean): boolean {
   if (countdown !== null || (take.phase !== 'idle' && take.phase !== 'recording')) return false
+  if (reading.state === 'finished') return orEnded && take.phase === 'idle'
   return reading.state === 'paused' || (reading.state === 'idle' && reading.brightSentence > 0)
 }
 

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import AudioLines from 'lucide-react-native/icons/audio-lines'
 import Check from 'lucide-react-native/icons/check'
 import type { ReactElement } from 'react'
-import type { StyleProp, ViewStyle } from 'react-native'
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native'
 import { useReadingControls } from './use-reading-controls'
 import { Button } from '@/components/ui/button'
 import { flex, Row } from '@/components/ui/row'
@@ -55,12 +55,17 @@ export function ReferenceSwitch(): ReactElement | null {
         label={text.title}
         onPress={() => router.push('/reference-audio')}
       />
-      <Toggle
-        size="small"
-        label={isRecording ? text.recording : text.record}
-        value={isOn}
-        onChange={studio.setRecordReferenceAudio}
-      />
+      <View style={styles.switch}>
+        <Toggle
+          size="small"
+          label={isRecording ? text.recording : text.record}
+          value={isOn}
+          onChange={studio.setRecordReferenceAudio}
+        />
+      </View>
     </Row>
   )
 }
+
+// Its label changes with the recording, and the switch must stay where it is.
+const styles = StyleSheet.create({ switch: { width: 204, flexShrink: 1 } })

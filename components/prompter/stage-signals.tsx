@@ -7,6 +7,8 @@ import { Row } from '@/components/ui/row'
 import { Text } from '@/components/ui/text'
 import { useStrings } from '@/hooks/use-strings'
 import { SPACE, STAGE } from '@/lib/theme'
+import { useNotices } from '@/stores/notices'
+import { useSettings } from '@/stores/settings'
 import { useStudio, type Reading } from '@/stores/studio'
 
 const COMMAND_SHOWN_MS = 1500
@@ -15,11 +17,15 @@ const COMMAND_ICONS = { reread: RotateCcw, back: SkipBack }
 /** Takes the free room of its parent, for what must be seen from the tripod. */
 export function StageSignals({ children }: { children?: ReactNode }): ReactElement {
   const countdown = useStudio(({ countdown }) => countdown)
+  // They are read in a rig's glass, as the script is.
+  const isMirrored = useSettings((settings) => settings.mirror)
   return (
     <View style={styles.room}>
       {children}
-      {countdown !== null && <Countdown seconds={countdown} />}
-      <CommandTaken />
+      <View style={[styles.signals, isMirrored && styles.mirrored]}>
+        {countdown !== null && <Countdown seconds={countdown} />}
+        <CommandTaken />
+      </View>
     </View>
   )
 }
@@ -27,10 +33,14 @@ export function StageSignals({ children }: { children?: ReactNode }): ReactEleme
 function Countdown({ seconds }: { seconds: number }): ReactElement {
   const label = useStrings().prompter.startingIn(seconds)
   const { width, height } = useWindowDimensions()
-  const size = Math.round(Math.min(width, height, 640) * 0.45)
+  const givesWay = useNotices(({ toast }) => toast !== null)
+  const size = Math.round(Math.min(width, height, 640) * (givesWay ? 0.28 : 0.45))
   useEffect(() => AccessibilityInfo.announceForAccessibility(label), [label])
   return (
-    <View role="timer" aria-label={label} style={[styles.disc, { width: size, height: size }]}>
+    <View
+      role="timer"
+      aria-label={label}
+      style={[styles.disc, givesWay && styles.aboveToast, { width: size, height: size }]}>
       <Text
         variant="clock"
         testID="countdown"
@@ -70,7 +80,9 @@ function CommandTaken(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  room: { flex: 1, alignItems: 'center', justifyContent: 'center', pointerEvents: 'none' },
+  room: { flex: 1, pointerEvents: 'none' },
+  signals: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  mirrored: { transform: [{ scaleX: -1 }] },
   disc: {
     position: 'absolute',
     alignItems: 'center',
@@ -80,6 +92,7 @@ const styles = StyleSheet.create({
     borderColor: STAGE.current,
     backgroundColor: STAGE.ground,
   },
+  aboveToast: { top: 0 },
   white: { color: STAGE.current },
   command: {
     position: 'absolute',

@@ -83,10 +83,10 @@ function percentOf({ reading }: StudioSnapshot): number {
 const { calm, edge } = PALETTES.dark
 
 const styles = StyleSheet.create({
-  listening: { flexGrow: 1, flexShrink: 1, gap: SPACE.sm - 2 },
+  listening: { flexShrink: 1, gap: SPACE.sm - 2 },
   dot: { width: 8, height: 8, borderRadius: 4, backgroundColor: calm },
   // The words are out of the flow, so that new ones never lay the screen out again.
-  heard: { width: 160, flexGrow: 1, flexShrink: 1 },
+  heard: { width: 172, flexShrink: 1 },
   track: { width: 40, height: 6, borderRadius: 3, backgroundColor: edge },
   fill: { height: 6, borderRadius: 3, backgroundColor: calm },
 })

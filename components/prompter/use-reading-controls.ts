@@ -18,7 +18,7 @@ export type Control = {
 
 /** The controls that the Prompter and the Camera share. Each screen has its own names for `run`. */
 export function useReadingControls(
-  names: Record<'start' | 'pause' | 'resume', string>
+  names: Record<'start' | 'pause' | 'resume' | 'startOver', string>
 ): Record<'back' | 'reread' | 'run', Control> {
   const { prompter, common } = useStrings()
   const state = useReading((reading) => reading.state)
@@ -27,7 +27,7 @@ export function useReadingControls(
     idle: { label: names.start, icon: Play, onPress: studio.start },
     running: { label: names.pause, icon: Pause, onPress: studio.pause },
     paused: { label: names.resume, icon: Play, onPress: studio.start },
-    finished: { label: prompter.startOver, icon: Play, onPress: studio.start },
+    finished: { label: names.startOver, icon: Play, onPress: studio.start },
   }
   return {
     back: { label: prompter.back, icon: SkipBack, repeats: true, onPress: studio.back },

@@ -71,19 +71,20 @@ function Recording({ audio }: { audio: ReferenceAudio }): ReactElement {
 
 type Playing = { name: string | null; mayPlay: boolean; onPlay(): void }
 
-function Part({ part, ...playing }: Playing & { part: AudioPart }): ReactElement {
+function Part({ part, ...playing }: Playing & { part: AudioPart }): ReactElement | null {
   const { common, takes } = useStrings()
   const { id, durationMs } = part
   const uri = useFileUri(audioFile(part))
   const draft = useDraft(id)
   const named = useNaming(playing.name)
+  if (!uri) return null
   return (
     <>
       {playing.name && (
         <Text variant="label">{`${playing.name} · ${formatClock(durationMs)}`}</Text>
       )}
       <Row variant="wrap">
-        {uri && <PlayButton uri={uri} {...playing} />}
+        <PlayButton uri={uri} {...playing} />
         <Button
           {...named(common.share)}
           icon={Share}
