@@ -71,20 +71,29 @@ function Recording({ audio }: { audio: ReferenceAudio }): ReactElement {
 
 type Playing = { name: string | null; mayPlay: boolean; onPlay(): void }
 
-function Part({ part, ...playing }: Playing & { part: AudioPart }): ReactElement | null {
-  const { common, takes } = useStrings()
+function Part({ part, ...playing }: Playing & { part: AudioPart }): ReactElement {
+  const { common, reference, takes } = useStrings()
   const { id, durationMs } = part
   const uri = useFileUri(audioFile(part))
   const draft = useDraft(id)
   const named = useNaming(playing.name)
-  if (!uri) return null
   return (
     <>
       {playing.name && (
         <Text variant="label">{`${playing.name} · ${formatClock(durationMs)}`}</Text>
       )}
       <Row variant="wrap">
-        <PlayButton uri={uri} {...playing} />
+        {uri ? (
+          <PlayButton uri={uri} {...playing} />
+        ) : (
+          <Button
+            {...named(reference.play)}
+            disabled
+            icon={Play}
+            style={flex.grow}
+            onPress={playing.onPlay}
+          />
+        )}
         <Button
           {...named(common.share)}
           icon={Share}
