@@ -2,7 +2,6 @@ import { plural, translated } from './translated'
 
 const english = {
   title: 'Takes',
-  take: 'Take',
   numbered: (number: number) => `Take ${number}`,
   sentences: (first: number, last: number) =>
     first === last ? `Sentence ${first}` : `Sentences ${first}–${last}`,
@@ -32,7 +31,6 @@ const english = {
 
 const hongKong: typeof english = {
   title: '片段',
-  take: '片段',
   numbered: (number) => `片段 ${number}`,
   sentences: (first, last) => (first === last ? `第 ${first} 句` : `第 ${first}–${last} 句`),
   emptyTitle: '尚未有片段',
