@@ -2,6 +2,7 @@ import { drafts } from '@/stores'
 import { editCues } from '@/stores/drafts'
 import { pass } from '@/test/clock'
 import { launch } from '@/test/launch'
+import { storage } from '@/test/mocks/async-storage'
 import { speech } from '@/test/mocks/expo-speech-recognition'
 import { chineseText } from '@/test/random'
 
@@ -60,4 +61,23 @@ test('a sentence read again after Reread marks the first attempt', async () => {
   await pass(2000)
   await saySentence('今日上地理堂')
   expect(drafts.all()[0].cues.map(({ mark }) => mark)).toEqual([undefined, 'repeat', undefined])
+})
+
+test('the bytes written grow in step with the length of a reading', async () => {
+  const body = chineseText(18 * 240, { lineBreaks: false })
+  await startReading({ body })
+  const writes = jest.spyOn(storage.values, 'set')
+  const sentences = body.replace(/，/g, '').split('。')
+  const bytesFor = async (count) => {
+    writes.mockClear()
+    for (const sentence of sentences.splice(0, count)) {
+      await pass(4500, 1500)
+      speech.result(sentence, true)
+    }
+    return writes.mock.calls.reduce((sum, [, value]) => sum + value.length, 0)
+  }
+  const [first, , last] = [await bytesFor(80), await bytesFor(80), await bytesFor(79)]
+  writes.mockRestore()
+  expect(texts().join('')).toBe(body.slice(0, -18))
+  expect(last).toBeLessThan(1.2 * first)
 })

@@ -1,5 +1,5 @@
 import { isWordPair, startsName } from './chinese-words'
-import { toTraditional } from './traditional'
+import { usualForm } from './traditional'
 import { splitSentences } from '@/lib/script/sentences'
 
 /** A token as it is shown, with the marks and spaces before it. */
@@ -87,9 +87,9 @@ function englishCost(before: string, gap: string, text: string): number {
 }
 
 function chineseCost(pieces: Piece[], at: number): number {
-  const [far, outer, before, text, after] = [-3, -2, -1, 0, 1].map((step) =>
-    toTraditional(pieces[at + step]?.text ?? ' ')
-  )
+  const form = (step: number): string => usualForm(pieces[at + step]?.text ?? ' ')
+  const before = form(-1)
+  const text = form(0)
   const { gap } = pieces[at]
   if (DIGIT.test(before)) return gap.includes('%') ? BETWEEN_WORDS + 4 : IN_WORD
   if (!isHan(before) || !isHan(text)) {
@@ -98,9 +98,10 @@ function chineseCost(pieces: Piece[], at: number): number {
   if (gap !== '') return AT_COMMA + 1
   if (isWordPair(before, text) || (NUMERAL.test(before) && NUMERAL.test(text))) return IN_WORD
   // The table lacks names and rare words, so a cut is safest with a known word on each side.
+  const outer = form(-2)
   const endsWord = isWordPair(outer, before)
-  const startsWord = isWordPair(text, after)
-  if (startsName(outer, before, text) || (startsName(far, outer, before) && !startsWord))
+  const startsWord = isWordPair(text, form(1))
+  if (startsName(outer, before, text) || (startsName(form(-3), outer, before) && !startsWord))
     return IN_WORD
   return (
     BETWEEN_WORDS +

@@ -52,16 +52,14 @@ export function readGap(hearing: Hearing, gap: Gap): Passage[] {
     if (partsHeardNumber(heard, at)) return IN_NUMBER
     return (heard[at]?.restMs ?? PAUSE_MS) >= PAUSE_MS ? 0 : WEIGHTS.noPause
   }
-  const edgeCosts = (positions: number[]): number[] =>
-    positions.map((at) =>
-      partsWrittenNumber(index, at)
-        ? IN_NUMBER
-        : edgeAt(index.script, at) === SENTENCE_EDGE
-          ? 0
-          : WEIGHTS.inSentence
-    )
-  const leaving = edgeCosts([from, ...ahead.map((at) => at + 1)])
-  const joining = to === null ? [0] : edgeCosts([to, ...behind])
+  const edgeCost = (at: number): number => {
+    if (partsWrittenNumber(index, at)) return IN_NUMBER
+    return edgeAt(index.script, at) === SENTENCE_EDGE ? 0 : WEIGHTS.inSentence
+  }
+  const leaving = forward.at(-1)!.map((_, at) => edgeCost(at === 0 ? from : ahead[at - 1] + 1))
+  const joining = backward
+    .at(-1)!
+    .map((_, at) => (to === null ? 0 : edgeCost(behind[at - 1] ?? to)))
   const heads = bestReaches(forward, leaving, (taken) => pauseCost(heardFrom + taken))
   const tails = bestReaches(backward, joining, (taken) => pauseCost(heardTo - taken))
 
@@ -172,7 +170,7 @@ function meetingsOf(
   for (let at = 1; at < positions.length; at++) {
     if (edgeAt(index.script, positions[at]) === NO_EDGE) continue
     const fit = (count: number): number =>
-      forward[count][at] +
+      (forward[count][at] ?? -Infinity) +
       (backward[length - count]?.[positions.length - at] ?? -Infinity) +
       Math.min(2, (heard[heardFrom + count]?.restMs ?? 0) / PAUSE_MS)
     let meeting = taken

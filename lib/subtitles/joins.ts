@@ -9,6 +9,7 @@ const PLAIN = new Set(['', ' ', '，', '。', '、', ', ', '. '])
 const STOP = /[。！？.!?]/
 const MAX_MARKS = 6
 const MAX_RUN_ON = 4
+const MAX_LEAD_IN = 3
 
 /** Gives a word the marks that it needs where it does not follow on from the one before. */
 export function join(script: ParsedScript, before: Word | undefined, word: Word): void {
@@ -23,7 +24,11 @@ export function join(script: ParsedScript, before: Word | undefined, word: Word)
   const hasPause = word.restMs >= PAUSE_MS
   let trail = partGap(marksAfterWord(script, before))[0].trim()
   if (word.position < 0) trail ||= own
-  else if (word.position > before.position) {
+  else if (
+    word.position > before.position &&
+    before.mark !== 'command' &&
+    (hasPause || !before.isLeadIn)
+  ) {
     // A clause between commas takes both with it when it is left out.
     const skipsClause = leaves === CLAUSE_EDGE && enters === CLAUSE_EDGE && !hasPause
     trail = skipsClause && trail + own === ',,' ? '' : trail || own.replace(BRACKETS, '').trim()
@@ -33,11 +38,25 @@ export function join(script: ParsedScript, before: Word | undefined, word: Word)
   if (trail || !word.isAfterBreak) word.gap = spaced(before, trail, word.text) + opening
 }
 
+/** Joins the reader's own words to what came before them. */
+export function joinAdded(
+  script: ParsedScript,
+  before: Word | undefined,
+  added: Word[],
+  next: Heard | undefined
+): void {
+  if (runOn(before, added, next)) return
+  const [first] = added
+  join(script, before, first)
+  added[added.length - 1].isLeadIn =
+    added.length <= MAX_LEAD_IN && (first.opens || first.isAfterBreak)
+}
+
 /**
  * Joins a few added words to the script's, if they go on with no pause and end what was being said.
  * The script's comma or full stop then waits until they are over.
  */
-export function runOn(before: Word | undefined, added: Word[], next: Heard | undefined): boolean {
+function runOn(before: Word | undefined, added: Word[], next: Heard | undefined): boolean {
   const [first, last] = [added[0], added[added.length - 1]]
   if (!before || before.position < 0 || first.restMs >= PAUSE_MS || STOP.test(first.gap))
     return false

@@ -13,7 +13,7 @@ type Ruler = {
 const LINE_WIDTH = 20
 const CLAUSE_WIDTH = 22
 /** More Chinese characters than this are cut at a comma, where there is one. */
-const EASY_COUNT = 16
+const EASY_COUNT = 12
 const NARROW = LINE_WIDTH / MAX_CUE_LENGTH
 /** A sentence that is over sooner than this shares its cue with the next. */
 const BRIEF_MS = 750

@@ -9,6 +9,7 @@ export type Line = { words: Word[]; cue: Cue }
 
 const LEAST_SHOWN_MS = 600
 const LINGER_MS = 500
+const LEADING_MARKS = /^[\s，。、！？；：,.!?;:]+/
 
 type Start = (word: Word) => number
 
@@ -38,15 +39,14 @@ export function makeLines(words: Word[], notBeforeMs: number, startOf: Start): L
 
 /** What the recogniser wrote, if that differs in more than marks and capitals. */
 function heardOf(words: Word[], text: string): string | undefined {
-  if (
-    words.every(
-      (word) => word.heard.endsWith(word.text) && word.heard.length <= word.text.length + 1
-    )
-  ) {
-    return undefined
-  }
-  const heard = words.map((word) => word.heard).join('')
-  return normalize(heard) === normalize(text)
-    ? undefined
-    : heard.replace(/^[\s\p{Po}]+/u, '').trim()
+  const isAsWritten = words.every(
+    (word) => word.heard === word.text || word.heard === ` ${word.text}`
+  )
+  if (isAsWritten) return undefined
+  const heard = words
+    .map((word) => word.heard)
+    .join('')
+    .replace(LEADING_MARKS, '')
+    .trim()
+  return normalize(heard) === normalize(text) ? undefined : heard
 }

@@ -40,23 +40,27 @@ export function changesMeaning(heard: Side, written: Side): boolean {
     const at = missing.findIndex((other) => other.meaning === meaning)
     return at < 0 || !missing.splice(at, 1)
   })
-  const isLost = (
-    own: Weighty[],
-    rivals: Weighty[],
-    weighty: Weighty[],
-    { units }: Side
-  ): boolean =>
-    own.some(
-      ({ unit }) =>
-        !rivals.some((rival) => isConfusable(unit, rival.unit)) &&
-        !units.some(
-          (other) =>
-            weighty.every((each) => each.unit !== other) &&
-            likeness(unit, other) >= SOUNDS_ALIKE &&
-            !isNegationOf(unit, other)
-        )
-    )
-  return isLost(added, missing, meant, written) || isLost(missing, added, said, heard)
+  return (
+    added.some(({ unit }) => !passesFor(unit, missing, leftOver(written, meant, heard))) ||
+    missing.some(({ unit }) => !passesFor(unit, added, leftOver(heard, said, written)))
+  )
+}
+
+/** A side's ordinary words that the other side lacks. */
+function leftOver({ units }: Side, weighty: Weighty[], other: Side): Unit[] {
+  return units.filter(
+    (unit) =>
+      weighty.every((each) => each.unit !== unit) &&
+      other.units.every(({ key }) => key !== unit.key)
+  )
+}
+
+function passesFor(unit: Unit, weighty: Weighty[], ordinary: Unit[]): boolean {
+  if (ordinary.some((other) => isNegationOf(unit, other))) return false
+  return (
+    weighty.some((other) => isConfusable(unit, other.unit)) ||
+    ordinary.some((other) => likeness(unit, other) >= SOUNDS_ALIKE)
+  )
 }
 
 /** A number stands or falls whole: 2015 is not most of 2016. */

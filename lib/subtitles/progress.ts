@@ -39,7 +39,7 @@ export type Speech = {
 
 /** A good recogniser's share of misheard words, until this one has shown its own. */
 const USUAL_TALLY: Tally = { read: 20, misheard: 2 }
-const KEPT_LINES = 24
+const KEPT_LINES = 32
 const MAX_OPEN_TOKENS = 30
 
 export function startProgress(notBeforeMs: number): Progress {
@@ -83,11 +83,9 @@ export function advance(before: Progress, speech: Speech, delay: Delay): Progres
 
   const unsettled = heard.slice(wording.settled.at(-1)?.heardTo ?? 0)
   const staysOpen = !speech.isSettled && unsettled.length <= MAX_OPEN_TOKENS
-  const dropped = Math.max(0, kept.length - KEPT_LINES)
   return {
-    lines: lines.slice(dropped),
-    cuesBefore: before.cuesBefore + dropped,
-    notBeforeMs: lines[dropped - 1]?.cue.endMs ?? before.notBeforeMs,
+    ...before,
+    lines,
     open: staysOpen ? unsettled : [],
     openWords: staysOpen ? open.length : 0,
     position: staysOpen ? wording.settledAt : wording.reachedAt,
@@ -96,15 +94,27 @@ export function advance(before: Progress, speech: Speech, delay: Delay): Progres
   }
 }
 
+/** Lets go of the cues that are too far back to change again. They must have been written. */
+export function withoutOldLines(progress: Progress): Progress {
+  const { lines, cuesBefore } = progress
+  const count = lines.length - KEPT_LINES
+  if (count <= 0) return progress
+  const notBeforeMs = lines[count - 1].cue.endMs
+  return { ...progress, lines: lines.slice(count), cuesBefore: cuesBefore + count, notBeforeMs }
+}
+
 export function moved(match: AlignedMatch, by: number): AlignedMatch {
   return { ...match, heardFrom: match.heardFrom + by, heardTo: match.heardTo + by }
 }
 
-/** Takes the last `count` words off, and undoes the cue that then ends the lines. */
+/** Takes the last `count` words off, and undoes the cues of the clause that then ends the lines. */
 function reopen(lines: Line[], count: number): { kept: Line[]; loose: Word[] } {
   const kept = [...lines]
   let words: Word[] = []
-  while (kept.length > 0 && words.length <= count) words = kept.pop()!.words.concat(words)
+  const isEnough = (): boolean =>
+    words.length > count + MAX_OPEN_TOKENS ||
+    (words.length > count && (words[0].opens || words[0].gap.trim() !== ''))
+  while (kept.length > 0 && !isEnough()) words = kept.pop()!.words.concat(words)
   return { kept, loose: words.slice(0, words.length - count) }
 }
 

@@ -27,7 +27,7 @@ FAMILIES.forEach((letters, at) => {
   for (const letter of letters) FAMILY[letter.charCodeAt(0)] = at + 1
 })
 /** How far the two sides may drift apart, in letters, and how low a score may sink. */
-const BAND = 14
+const BAND = 12
 const HOPELESS = -9
 
 const spelled = new WeakMap<Unit, readonly string[]>()
@@ -44,34 +44,45 @@ export function scoreStarts(
   isBackward: boolean
 ): number[][] {
   if (script.length === 0) return [[0]]
-  const turn = (sounds: string[]): string[] =>
-    isBackward ? sounds.map((sound) => sound.split('').reverse().join('')) : sounds
-  const [heard, written] = [turn(soundsOf(said, script)), turn(soundsOf(script, said))]
   const leniency = WEIGHTS.leniency * noise ** 2
-  const letters = written.join('')
-  const ends = [0]
-  for (const sound of written) ends.push(ends[ends.length - 1] + sound.length)
   const { same } = WEIGHTS
-  const [extra, missing] = [WEIGHTS.extra + leniency / 2, WEIGHTS.missing + leniency / 2]
-  const far = WEIGHTS.unlike + leniency
-  const row = new Float32Array(letters.length + 1).fill(-Infinity)
-  for (let at = 0; at <= Math.min(BAND, letters.length); at++) row[at] = at * missing
+  const extra = WEIGHTS.extra + leniency / 2
+  const missing = WEIGHTS.missing + leniency / 2
+  const unlike = WEIGHTS.unlike + leniency
+  // An aside is soon hopeless, so the script is spelled only as far as the band has come.
+  const letters: number[] = []
+  const ends = [0]
+  const row = [0]
+  function spellUpTo(count: number): void {
+    for (let at = ends.length - 1; letters.length < count && at < script.length; at++) {
+      const sound = soundOf(script[at], said[at])
+      for (let letter = 0; letter < sound.length; letter++) {
+        letters.push(sound.charCodeAt(isBackward ? sound.length - 1 - letter : letter))
+        row.push(letters.length <= BAND ? letters.length * missing : -Infinity)
+      }
+      ends.push(letters.length)
+    }
+  }
+
+  spellUpTo(BAND)
   const scores = [ends.map((end) => row[end])]
-  let count = 0
-  for (const sound of heard) {
+  for (let token = 0, count = 0; token < said.length; token++) {
+    const sound = soundOf(said[token], script[token])
+    spellUpTo(count + sound.length + BAND)
     let best = -Infinity
     for (let letter = 0; letter < sound.length; letter++) {
-      const code = sound.charCodeAt(letter)
+      const code = sound.charCodeAt(isBackward ? sound.length - 1 - letter : letter)
       const family = FAMILY[code] || -1
-      const near = (family === VOWELS ? WEIGHTS.otherVowel : WEIGHTS.likeConsonant) + leniency
+      const like = (family === VOWELS ? WEIGHTS.otherVowel : WEIGHTS.likeConsonant) + leniency
       const first = Math.max(0, ++count - BAND - 1)
       const last = Math.min(letters.length, count + BAND)
+      if (first > last) return scores
       let diagonal = row[first]
       let left = (row[first] = first === 0 ? diagonal + extra : -Infinity)
       best = left
       for (let at = first + 1; at <= last; at++) {
-        const other = letters.charCodeAt(at - 1)
-        const paired = diagonal + (other === code ? same : FAMILY[other] === family ? near : far)
+        const other = letters[at - 1]
+        const paired = diagonal + (other === code ? same : FAMILY[other] === family ? like : unlike)
         diagonal = row[at]
         left += missing
         if (paired > left) left = paired
@@ -86,21 +97,21 @@ export function scoreStarts(
   return scores
 }
 
-/** Each token's sound in letters. Of several readings, it takes the one most like `others`. */
-function soundsOf(units: Unit[], others: Unit[]): string[] {
-  return units.map((unit, at) => {
-    const readings = readingsOf(unit)
-    if (readings.length === 1) return readings[0]
-    const nearby = others.slice(Math.max(0, at - 1), at + 2).flatMap(readingsOf)
-    let [best, most] = [readings[0], -1]
-    for (const reading of readings) {
-      for (const other of nearby) {
-        const shared = sharedEnds(reading, other)
-        if (shared > most) [best, most] = [reading, shared]
-      }
+/** A token's sound in letters. Of several readings, it takes the one most like the other token's. */
+function soundOf(unit: Unit, other: Unit | undefined): string {
+  const readings = readingsOf(unit)
+  if (readings.length === 1 || !other) return readings[0]
+  const rivals = readingsOf(other)
+  let best = readings[0]
+  let most = -1
+  for (let at = 0; at < readings.length; at++) {
+    for (let index = 0; index < rivals.length; index++) {
+      const shared = sharedEnds(readings[at], rivals[index])
+      if (shared > most) best = readings[at]
+      if (shared > most) most = shared
     }
-    return best
-  })
+  }
+  return best
 }
 
 /** From 0 to 1: how much of two tokens' sounds is the same, at the start and at the end. */
@@ -112,7 +123,8 @@ export function likeness(a: Unit, b: Unit): number {
 
 function sharedEnds(a: string, b: string): number {
   const most = Math.min(a.length, b.length)
-  let [head, tail] = [0, 0]
+  let head = 0
+  let tail = 0
   while (head < most && a[head] === b[head]) head++
   while (head + tail < most && a[a.length - 1 - tail] === b[b.length - 1 - tail]) tail++
   return (head + tail) / Math.max(a.length, b.length)

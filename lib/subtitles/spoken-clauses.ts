@@ -7,30 +7,43 @@ import { isOptional } from '@/lib/script/parse'
 
 /** Characters that spoken Cantonese has and written Chinese lacks. */
 const COLLOQUIAL =
-  /[嘅咗喺哋唔冇佢啲嚟嗰咁噉嘢睇乜咩諗谂攞啱畀俾喇㗎嘞囉啰喎啫]|[而依宜]家|[聽琴尋]日|呢[個个度]|係/
+  /[嘅咗喺哋唔冇佢啲嚟嗰咁噉嘢睇乜咩諗谂攞啱畀俾喇㗎嘞囉啰喎啫慳搵揾瞓嬲攰靚]|[而依宜]家|[聽琴尋]日|呢[個个度]|係/
 const FILLERS = /^[呢啦喇嘅㗎嘞囉啰喎啫呀啊吖嘛噉咁就係系誒诶嗯嚟咗個个]$/
 const LEAST_MATCHED = 0.6
-const MAX_UNSAID = 3
+const MAX_UNSAID = 2
 const MAX_ADDED = 4
+const MAX_CLAUSE = 60
 
 /**
  * Where a written clause was read as spoken Cantonese, it is shown whole, or else wholly as heard:
  * a mixture is neither language. Returns those clauses, and the matches outside them.
+ * The script up to `shownUntil` is in earlier cues.
  */
 export function takeSpokenClauses(
   hearing: Hearing,
-  matches: AlignedMatch[]
+  matches: AlignedMatch[],
+  shownUntil: number
 ): { clauses: Anchor[]; others: AlignedMatch[] } {
   const { index, heard } = hearing
   const clauses: Anchor[] = []
-  if (index.language.locale !== 'zh-HK') return { clauses, others: matches }
+  const isReworded = matches.some(({ kind }) => kind === 'reworded')
+  const isSpoken =
+    index.language.locale === 'zh-HK' &&
+    isReworded &&
+    COLLOQUIAL.test(heard.map(({ text }) => text).join(''))
+  if (!isSpoken) return { clauses, others: matches }
   const others: AlignedMatch[] = []
   for (let first = 0, end = 1; first < matches.length; first = end++) {
-    const clause = clauseAround(hearing, matches[first].from)
+    const around = clauseAround(hearing, matches[first].from)
+    const clause = around ?? { from: matches[first].from, to: matches[first].from + MAX_CLAUSE }
+    if (first === 0 && shownUntil <= matches[0].from)
+      clause.from = Math.max(clause.from, shownUntil)
     while (end < matches.length && continues(matches[end - 1], matches[end], clause)) end++
+    if (!around) clause.to = matches[end - 1].to
     const inside = matches.slice(first, end)
-    const { tokens, shown } = index.script
-    if (COLLOQUIAL.test(shown.slice(tokens[clause.from].start, tokens[clause.to - 1].end))) {
+    const { sentences, sentenceAt, shown } = index.script
+    const { start, end: stop } = sentences[sentenceAt[clause.from]]
+    if (COLLOQUIAL.test(shown.slice(start, stop))) {
       others.push(...inside)
       continue
     }
@@ -55,19 +68,21 @@ function judge(
 ): Anchor | null {
   const { heard, index } = hearing
   const [first, last] = [matches[0], matches[matches.length - 1]]
-  const core = { heardFrom: first.heardFrom, heardTo: last.heardTo, from: first.from, to: last.to }
   const [unsaidBefore, unsaidAfter] = [first.from - clause.from, Math.max(0, clause.to - last.to)]
-  let { heardFrom, heardTo } = core
+  let [heardFrom, heardTo] = [first.heardFrom, last.heardTo]
+  // Cantonese says some words last that the script has first, such as 先.
+  const unsaid = index.units.slice(clause.from, first.from).map(({ key }) => key)
   const isFiller = (at: number): boolean => FILLERS.test(heard[at].text)
   for (let spare = unsaidBefore; heardFrom > room.from && !heard[heardFrom].opens; heardFrom--) {
     if (!isFiller(heardFrom - 1) && spare-- <= 0) break
   }
   for (let spare = unsaidAfter; heardTo < room.to && !heard[heardTo].opens; heardTo++) {
-    if (!isFiller(heardTo) && spare-- <= 0) break
+    if (!isFiller(heardTo) && !unsaid.includes(heard[heardTo].unit.key) && spare-- <= 0) break
   }
   const said = heard.slice(heardFrom, heardTo).map(({ text }) => text)
-  const isReworded = matches.some(({ kind }) => kind === 'reworded')
-  if (!isReworded || !COLLOQUIAL.test(said.join(''))) return null
+  const isTranslated =
+    matches.some(({ kind }) => kind === 'reworded') || COLLOQUIAL.test(said.join(''))
+  if (!isTranslated) return null
 
   const whole = { heardFrom, heardTo, from: clause.from, to: Math.max(clause.to, last.to) }
   let matched = 0
@@ -77,7 +92,7 @@ function judge(
     const positions = Array.from({ length: next.from - position }, (_, at) => position + at)
     const added = heard.slice(heardAt, next.heardFrom).filter(({ text }) => !FILLERS.test(text))
     isFaithful &&=
-      positions.length <= MAX_UNSAID + Math.min(1, added.length) &&
+      positions.length <= MAX_UNSAID + Math.min(MAX_UNSAID, added.length) &&
       added.length <= MAX_ADDED &&
       !positions.some((at) => isOptional(index.script, at)) &&
       !isChanged(hearing, { heardFrom: heardAt, heardTo: next.heardFrom, positions })
@@ -85,14 +100,15 @@ function judge(
     ;[heardAt, position] = [next.heardTo, next.to]
   }
   const isWhole = isFaithful && matched >= LEAST_MATCHED * (whole.to - whole.from)
-  return isWhole ? { ...whole, mayGoOn: unsaidAfter > 0 } : { ...core, isAsHeard: true }
+  return isWhole ? { ...whole, mayGoOn: unsaidAfter > 0 } : { ...whole, isAsHeard: true }
 }
 
-function clauseAround({ index: { script } }: Hearing, position: number): Stretch {
+/** Null in text with too little punctuation to have clauses. */
+function clauseAround({ index: { script } }: Hearing, position: number): Stretch | null {
   let [from, to] = [position, position + 1]
-  while (edgeAt(script, from) === NO_EDGE) from--
-  while (edgeAt(script, to) === NO_EDGE) to++
-  return { from, to }
+  while (to - from <= MAX_CLAUSE && edgeAt(script, from) === NO_EDGE) from--
+  while (to - from <= MAX_CLAUSE && edgeAt(script, to) === NO_EDGE) to++
+  return to - from <= MAX_CLAUSE ? { from, to } : null
 }
 
 function continues(match: AlignedMatch, next: AlignedMatch, clause: Stretch): boolean {

@@ -74,6 +74,12 @@ test.each([
     ['and I think you will like it a lot.', 'Bye.'],
   ],
   [
+    'a word added before a sentence goes with it',
+    SHOW,
+    '大家好歡迎收睇今集開箱|其實今日我哋會試一部新相機',
+    ['大家好，歡迎收睇今集開箱。', '其實今日我哋會試一部新相機，'],
+  ],
+  [
     'a clause that is left out takes its commas with it, and a direction its brackets',
     'The grip, which feels a little cheap, fits well [hold it up]. See you.',
     'the grip fits well see you',
@@ -212,6 +218,27 @@ test('a late revision replaces the words of an utterance that a pause has closed
     'mycatishere',
     'welcomeback',
   ])
+})
+
+test('a revision far back in a long run leaves the later cues as they were', () => {
+  const sentences = chineseText(18 * 50, { lineBreaks: false }).match(/[^。]+。/g)
+  const said = sentences.map((sentence) => sentence.replace(/[，。]/g, ''))
+  const subtitler = createSubtitler({ script: sentences.join(''), locale: 'zh-HK' })
+  const send = (step, aside) =>
+    subtitler.feed({
+      atMs: 6000 * (step + 1),
+      text: aside + said.slice(0, step).join(''),
+      isFinal: false,
+    })
+  for (let step = 0; step <= 50; step++) send(step, '我隻貓喺度食嘢')
+  send(51, '我隻狗喺度食嘢')
+  expect(
+    subtitler
+      .finish(400_000)
+      .map(({ text }) => text)
+      .join('')
+      .replace(/^我隻狗喺度食嘢 ?/, '')
+  ).toBe(sentences.join(''))
 })
 
 function expectValid(cues) {

@@ -1,9 +1,17 @@
 import { spellAsHeard } from './as-heard'
 import { Delay } from './delay'
-import { advance, moved, startProgress, type Progress, type Speech } from './progress'
+import {
+  advance,
+  moved,
+  startProgress,
+  withoutOldLines,
+  type Progress,
+  type Speech,
+} from './progress'
 import { measurePace, timeTokens, USUAL_PACE } from './timing'
 import { countBelow } from '@/lib/collections'
 import type { Alignment } from '@/lib/follow/alignment'
+import type { Stretch } from '@/lib/follow/script-index'
 import type { Cue } from '@/lib/model'
 import type { ReadingSession } from '@/lib/reading/session'
 import type { SpeechEvent } from '@/lib/speech/utterances'
@@ -16,14 +24,24 @@ export type SubtitlerOptions = {
   notBeforeMs?: number
 }
 
-/** A closed utterance, with what it takes to add it again after a late revision. */
-type Step = { id: number; before: Progress; speech: Speech; afterMs: number; position: number }
-
-/** How much of the open utterance has been written, and when. */
-type Checkpoint = { id: number; atMs: number; tokens: number; progress: Progress }
+/** An utterance, or as much of it as has been written, with what it takes to add it again. */
+type Step = {
+  id: number
+  before: Progress
+  after: Progress
+  /** When the token before it arrived, and where in the script it began. */
+  afterMs: number
+  position: number | null
+  /** Its pieces so far, with their text and their count of tokens. */
+  pieces: Speech[]
+  text: string
+  tokens: number
+}
 
 /** An utterance that stays open is written this often, so that a crash costs no more. */
-const CHECKPOINT_MS = 5000
+const CHECKPOINT_MS = 4000
+/** The newest words wait, since the recogniser often takes them back. */
+const UNSURE_MS = 700
 const KEPT_STEPS = 64
 
 /** Makes cues of the speech that the reading session has just aligned. */
@@ -34,9 +52,9 @@ export class Subtitler {
   private closed: Progress
   private written: Progress
   private steps: Step[] = []
-  private checkpoint: Checkpoint | null = null
+  private open: Step | null = null
+  private checkedAt = -Infinity
   private pace = USUAL_PACE
-  private lastArrivalMs = -Infinity
 
   constructor({ write, timeOf = (time) => time, notBeforeMs = 0 }: SubtitlerOptions) {
     this.write = write
@@ -54,78 +72,104 @@ export class Subtitler {
     if (event.type === 'partial' && event.text) return this.keepOpen(event, session)
     if (event.type === 'revision') this.revise(event, session)
     else if (event.type === 'final') this.close(event, session)
-    this.checkpoint = null
+    this.open = null
     this.show(this.closed)
+    this.closed = withoutOldLines(this.closed)
+  }
+
+  private keepOpen(event: SpeechEvent, session: ReadingSession): void {
+    const { id, arrivals } = event
+    if (this.open?.id !== id) {
+      this.open = this.begin(id)
+      this.checkedAt = arrivals[0]
+    }
+    const nowMs = arrivals[arrivals.length - 1]
+    if (nowMs - this.checkedAt < CHECKPOINT_MS) return
+    this.checkedAt = nowMs
+    const sure = countBelow(arrivals.length, (at) => arrivals[at], nowMs - UNSURE_MS)
+    this.open = this.extend(this.open, event, session, sure)
+    this.show(this.open.after)
   }
 
   private close(event: SpeechEvent, session: ReadingSession): void {
-    const { closed: before, lastArrivalMs: afterMs } = this
-    const alignment = session.alignment(-before.open.length)
-    this.pace = measurePace(this.pace, { ...alignment, arrivals: event.arrivals })
-    const speech = this.speechOf(event, session, alignment, 0, afterMs)
-    const first = alignment.matches.find(({ heardFrom }) => heardFrom >= 0)
-    const step = { id: event.id, before, speech, afterMs, position: first?.from ?? speech.position }
+    const open = this.open?.id === event.id ? this.open : this.begin(event.id)
+    const step = this.extend(open, event, session, event.arrivals.length)
     this.steps = [...this.steps.slice(-KEPT_STEPS), step]
-    this.lastArrivalMs = speech.heard.at(-1)?.endMs ?? afterMs
-    this.closed = advance(before, speech, this.delay)
+    this.closed = step.after
+  }
+
+  private begin(id: number): Step {
+    const { closed } = this
+    const afterMs = this.steps.at(-1)?.pieces.at(-1)?.heard.at(-1)?.endMs ?? -Infinity
+    const unheard = { position: null, pieces: [], text: '', tokens: 0 }
+    return { id, before: closed, after: closed, afterMs, ...unheard }
+  }
+
+  /** Adds the utterance's tokens up to `to`. If its earlier words have changed, it starts again. */
+  private extend(open: Step, event: SpeechEvent, session: ReadingSession, to: number): Step {
+    const step = event.text.startsWith(open.text) && to > open.tokens ? open : this.begin(open.id)
+    const alignment = session.alignment(step.tokens - step.after.open.length)
+    const stretch = { from: step.tokens, to }
+    this.pace = measurePace(this.pace, { ...alignment, arrivals: event.arrivals }, stretch)
+    const speech = this.speechOf(event, session, alignment, stretch, step.afterMs)
+    this.delay.learn(speech.heard)
+    speech.spelling.delayMs = this.delay.ms
+    return {
+      ...step,
+      after: advance(step.after, speech, this.delay),
+      position:
+        step.position ??
+        alignment.matches.find(({ heardFrom }) => heardFrom >= 0)?.from ??
+        alignment.before,
+      pieces: [...step.pieces, speech],
+      text: event.text.slice(0, alignment.tokens[to]?.start),
+      tokens: to,
+    }
   }
 
   private revise(event: SpeechEvent, session: ReadingSession): void {
     const at = this.steps.findIndex(({ id }) => id === event.id)
     if (at < 0) return
     const step = this.steps[at]
-    const alignment = session.alignFrom(step.position, event.text)
+    const alignment = session.alignFrom(step.position ?? 0, event.text)
+    const whole = { from: 0, to: event.arrivals.length }
+    const speech = this.speechOf(event, session, alignment, whole, step.afterMs)
     // The follower's matches for later speech count the old tokens, so they may not reach back here.
-    step.speech = {
-      ...this.speechOf(event, session, alignment, 0, step.afterMs),
-      isCommand: step.speech.isCommand,
-      isSettled: true,
+    step.pieces = [{ ...speech, isCommand: step.pieces[0].isCommand, isSettled: true }]
+    this.closed = step.before
+    for (const later of this.steps.slice(at)) {
+      later.before = this.closed
+      for (const piece of later.pieces) this.closed = advance(this.closed, piece, this.delay)
     }
-    this.closed = this.steps.slice(at).reduce((progress, later) => {
-      later.before = progress
-      return advance(progress, later.speech, this.delay)
-    }, step.before)
   }
 
-  private keepOpen(event: SpeechEvent, session: ReadingSession): void {
-    const { id, arrivals } = event
-    if (this.checkpoint?.id !== id) {
-      this.checkpoint = { id, atMs: arrivals[0], tokens: 0, progress: this.closed }
-    }
-    const { atMs, tokens, progress } = this.checkpoint
-    const nowMs = arrivals[arrivals.length - 1]
-    if (nowMs - atMs < CHECKPOINT_MS || arrivals.length <= tokens) return
-    const alignment = session.alignment(tokens - progress.open.length)
-    const afterMs = tokens === 0 ? this.lastArrivalMs : this.timeOf(arrivals[tokens - 1])
-    const speech = this.speechOf(event, session, alignment, tokens, afterMs)
-    const next = advance(progress, speech, this.delay)
-    this.checkpoint = { id, atMs: nowMs, tokens: arrivals.length, progress: next }
-    this.show(next)
-  }
-
-  /** The utterance from this token on. */
   private speechOf(
-    { arrivals, type }: SpeechEvent,
+    { arrivals }: SpeechEvent,
     { index, termHelp }: ReadingSession,
     { text, tokens, matches, before, command }: Alignment,
-    least: number,
+    stretch: Stretch,
     afterMs: number
   ): Speech {
-    const { pace, timeOf, delay } = this
+    const { pace, timeOf } = this
     const early = countBelow(arrivals.length, (at) => timeOf(arrivals[at]), 0)
-    const from = Math.max(least, early)
-    const timing = { from, afterMs, pace, timeOf }
-    const heard = timeTokens(index.language, { text, tokens, arrivals }, timing)
-    if (type === 'final' || this.steps.length === 0) delay.learn(heard)
+    const [from, to] = [Math.max(stretch.from, early), stretch.to]
+    const timing = {
+      from,
+      to,
+      pace,
+      timeOf,
+      afterMs: from > 0 ? timeOf(arrivals[from - 1]) : afterMs,
+    }
+    const within = matches.filter(({ heardTo }) => heardTo <= to)
     return {
       index,
-      heard,
-      matches: from === 0 ? matches : matches.map((match) => moved(match, -from)),
+      heard: timeTokens(index.language, { text, tokens, arrivals }, timing),
+      matches: from === 0 ? within : within.map((match) => moved(match, -from)),
       position: before,
       spelling: {
         asHeard: (source, start, end) => spellAsHeard(index, termHelp.wording, source, start, end),
         continuesTerm: (position) => termHelp.continuesTerm(position),
-        delayMs: delay.ms,
+        delayMs: this.delay.ms,
       },
       isCommand: command !== null,
       isSettled: false,

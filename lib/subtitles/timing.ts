@@ -1,4 +1,5 @@
 import type { Language, Unit } from '@/lib/follow/language'
+import type { Stretch } from '@/lib/follow/script-index'
 import type { Token } from '@/lib/script/tokens'
 
 /** A token of an utterance. Its times are when it would have been said, had results no delay. */
@@ -38,16 +39,20 @@ const BETWEEN_UTTERANCES_MS = 1000
 
 type Arrived = { text: string; tokens: Token[]; arrivals: number[] }
 
-/** `from` is the first token wanted, and `afterMs` when the one before it arrived. */
-type Timing = { from: number; afterMs: number; pace: Pace; timeOf(clockMs: number): number }
+/** The tokens from `from` to `to` are wanted. `afterMs` is when the one before them arrived. */
+type Timing = Stretch & { afterMs: number; pace: Pace; timeOf(clockMs: number): number }
 
-export function measurePace(before: Pace, { tokens, arrivals }: Arrived): Pace {
+export function measurePace(
+  before: Pace,
+  { tokens, arrivals }: Arrived,
+  { from, to }: Stretch
+): Pace {
   const kept = Math.min(1, PACE_MEMORY_BEATS / before.beats)
   const pace = { ms: before.ms * kept, beats: before.beats * kept }
   const msPerBeat = pace.ms / pace.beats
   let beats = 0
-  let previous = -Infinity
-  for (let at = 0; at < tokens.length; at++) {
+  let previous = arrivals[from - 1] ?? -Infinity
+  for (let at = from; at < to; at++) {
     beats += beatsOf(tokens[at])
     if (arrivals[at + 1] === arrivals[at]) continue
     const ms = arrivals[at] - previous
@@ -65,11 +70,11 @@ export function measurePace(before: Pace, { tokens, arrivals }: Arrived): Pace {
 export function timeTokens(
   language: Language,
   { text, tokens, arrivals }: Arrived,
-  { from, afterMs, pace, timeOf }: Timing
+  { from, to, afterMs, pace, timeOf }: Timing
 ): Heard[] {
   const heard: Heard[] = []
   let previous = afterMs
-  for (let first = from, end = from + 1; first < tokens.length; first = end++) {
+  for (let first = from, end = from + 1; first < to; first = end++) {
     let beats = beatsOf(tokens[first])
     while (arrivals[end] === arrivals[first]) beats += beatsOf(tokens[end++])
     const arrival = Math.max(previous, timeOf(arrivals[first]))

@@ -3,7 +3,7 @@ import type { Locale } from '@/lib/model'
 type Table = Record<'simplified' | 'shared' | 'exceptions', Map<string, string>>
 
 /** Where Cantonese, as Hong Kong writes it, parts from the table's Taiwan forms. */
-const HONG_KONG: Record<string, string> = { 系: '係', 着: '着', 揾: '搵', 里: '裏', 咸: '鹹' }
+const HONG_KONG: Record<string, string> = { 系: '係', 着: '着', 揾: '搵', 里: '裏' }
 const KEEPS_SYSTEM = /^系[统列数]|[体派直科星]系$/
 
 let loaded: Table | undefined
@@ -22,15 +22,20 @@ export function toTraditional(text: string, locale?: Locale): string {
   let written = ''
   for (let at = 0; at < text.length; at++) {
     const char = text[at]
-    const [left, right] = [(text[at - 1] ?? ' ') + char, char + (text[at + 1] ?? ' ')]
     const usual = simplified.get(char) ?? shared.get(char) ?? char
-    const exception = [exceptions.get(left)?.[1], exceptions.get(right)?.[0]].find(
-      (form) => form && form !== usual
-    )
-    const isLocal = locale === 'zh-HK' && !KEEPS_SYSTEM.test(left) && !KEEPS_SYSTEM.test(right)
-    written += exception ?? ((isLocal && HONG_KONG[char]) || usual)
+    const left = (text[at - 1] ?? ' ') + char
+    const right = char + (text[at + 1] ?? ' ')
+    const local = locale === 'zh-HK' && HONG_KONG[char]
+    const asLast = exceptions.get(left)?.[1] ?? usual
+    const form = asLast === usual ? (exceptions.get(right)?.[0] ?? usual) : asLast
+    const isLocal = local && form === usual && !KEEPS_SYSTEM.test(left) && !KEEPS_SYSTEM.test(right)
+    written += isLocal ? local : form
   }
   return written
+}
+
+export function usualForm(char: string): string {
+  return loadTable().simplified.get(char) ?? char
 }
 
 function loadTable(): Table {

@@ -31,7 +31,7 @@ const MARK_NAMES: Record<string, RegExp> = {
 /** Decides, for all that was heard, what is shown as the script has it. `from` is where the reader was. */
 export function chooseWording(hearing: Hearing, matches: AlignedMatch[], from: number): Wording {
   const { index, heard } = hearing
-  const { clauses, others } = takeSpokenClauses(hearing, matches)
+  const { clauses, others } = takeSpokenClauses(hearing, matches, from)
   const anchors: Anchor[] = [...findAnchors(index, heard, others), ...clauses]
   anchors.sort((a, b) => a.heardFrom - b.heardFrom)
 

@@ -1,6 +1,6 @@
 import { isHan, partGap, type Piece } from './cuts'
 import type { Hearing, Passage } from './gaps'
-import { join, marksAfterWord, runOn, spaced, tidy } from './joins'
+import { join, joinAdded, marksAfterWord, spaced, tidy } from './joins'
 import { marksBefore, textAt } from './script-text'
 import type { Heard } from './timing'
 import { allowForCommas, placeUnheard, spread } from './word-times'
@@ -19,6 +19,8 @@ export type Word = Piece &
     heard: string
     /** Whether the reader left or rejoined the script here, at a sentence's edge. */
     isAfterBreak: boolean
+    /** Whether it ends a few words such as "so" that open a sentence, and so takes no full stop. */
+    isLeadIn: boolean
     mark: Cue['mark']
   }
 
@@ -55,7 +57,7 @@ export function spellWords(
     }
     if (heard.length > 0) spread(script, own, heard, spelling.delayMs)
     else placeUnheard(script, own, last, next, spelling.delayMs)
-    if (!positions && !runOn(last, own, next)) join(script, last, own[0])
+    if (!positions) joinAdded(script, last, own, next)
     for (const word of own) {
       if (positions && (word.position === 0 || word.position - 1 !== last?.position)) {
         join(script, last, word)
@@ -83,9 +85,10 @@ function scriptWords(script: ParsedScript, positions: number[], spelling: Spelli
 function heardWords(heard: Heard[], spelling: Spelling): Word[] {
   const words: Word[] = []
   for (let first = 0, end = 1; first < heard.length; first = end++) {
-    while (heard[end]?.source === heard[first].source && !heard[end].opens) end++
-    const { source, start, gap: lead } = heard[first]
-    const stop = heard[end - 1].end
+    while (end < heard.length && !heard[end].opens) end++
+    const { start, gap: lead } = heard[first]
+    // The last token has the longest version of an utterance that was taken in pieces.
+    const { source, end: stop } = heard[end - 1]
     const [trail] = MARKS.exec(source.slice(stop, stop + MOST_MARKS))!
     const text = lead + spelling.asHeard(source, start, stop) + trail
     tokenize(text).forEach((token, at, tokens) => {
@@ -111,6 +114,7 @@ function newWord(text: string, gap: string, after: string, position: number): Wo
     heard: '',
     isBound: false,
     isAfterBreak: false,
+    isLeadIn: false,
     mark: undefined,
     opens: false,
     leads: false,
