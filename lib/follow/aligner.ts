@@ -2,13 +2,13 @@ import type { AlignedMatch, Alignment } from './alignment'
 import { extendChains, rate } from './chains'
 import type { Unit } from './language'
 import { originAt, type Link } from './link'
-import { findMatches, HEARD_MEMORY } from './matches'
-import { findNearSounds } from './near-sounds'
-import { scopeAround } from './scope'
+import { findMatches } from './matches'
 import type { ScriptIndex, Wordings } from './script-index'
 import type { Token } from '@/lib/script/tokens'
 import { EMPTY_TRANSCRIPT, restatedCount, revise } from '@/lib/speech/transcript'
 
+/** A wording or a correction may begin in an earlier utterance. */
+const HEARD_MEMORY = 100
 const KEPT_LINKS = 64
 const PLAIN_RULE_TOKENS = 12
 
@@ -116,12 +116,7 @@ export class Aligner {
       const heardBefore = pausedAt + at
       const links = rate(index, this.linksAfter(at), heardBefore)
       heard.push(index.language.unitOf(tokens[at]))
-      const matches = findMatches(
-        index,
-        corrections,
-        heard,
-        scopeAround(links, heardBefore)
-      ).concat(findNearSounds(index, heard, links[0], heardBefore - links[0].heardCount))
+      const matches = findMatches(index, corrections, heard, links, heardBefore)
       history.push(extendChains(index, links, matches, { heardCount: heardBefore + 1, pausedAt }))
     }
   }
@@ -137,9 +132,7 @@ export class Aligner {
   private linksAfter(count: number): Link[] {
     const restart = this.restarts.findLast((other) => other.count === count)
     const links = this.history[count]
-    return restart
-      ? [originAt(restart.position, this.closedCount + count, links[0].looseness)]
-      : links
+    return restart ? [originAt(restart.position, this.closedCount + count, links[0])] : links
   }
 
   /** Returns how many leading tokens keep their links. */

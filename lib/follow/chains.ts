@@ -1,17 +1,16 @@
 import type { Link } from './link'
 import type { Match } from './matches'
-import { cheapestMove, doubtOf, strictnessOf, wait, type Gap, type Move } from './moves'
+import { cheapestMove, doubtOf, STRAY_TOKENS, wait, type Gap, type Move } from './moves'
 import type { ScriptIndex } from './script-index'
-import { CAUTION, TUNING } from './tuning'
+import { TUNING, weightOf } from './tuning'
 
 /** Tokens heard: until now, and until the last pause. */
 type Moment = { heardCount: number; pausedAt: number }
 
-const BEAM_WIDTH = 16
+const BEAM_WIDTH = 20
 const BEAM_WAITING = 6
-const BEAM_MARGIN = 11
-/** Only the likeliest links may jump. The others can but read on, to a match within reach. */
-const JUMPING_LINKS = 3
+const BEAM_MARGIN = 9
+/** Only the likeliest link may jump. The others can but read on, to a match within reach. */
 const REACH = 6
 const MAX_SUPPORT = 8
 const MAX_SLIP = 2
@@ -63,12 +62,12 @@ function join(
     while (link && link.heardCount > heardBefore) link = link.previous
     if (!link) continue
     const unmatched = heardBefore - link.heardCount
-    const mayJump = at < JUMPING_LINKS
+    const mayJump = at === 0
     if (!mayJump) {
       const passed = passedBefore - requiredBefore[link.position]
       if (match.from < link.position || passed > unmatched + REACH) continue
     }
-    const ceiling = link.score + match.evidence - TUNING.looseMatch * link.looseness
+    const ceiling = link.score + match.evidence
     if (ceiling <= score) continue
     const gap = { link, to: match.from, unmatched, sincePause }
     const move = cheapestMove(index, gap, mayJump ? ceiling - score : 0)
@@ -90,11 +89,16 @@ function linkAfter(
   const inStep = kind === 'read on'
   const { link: previous, unmatched } = gap
   const { sizeBefore } = index
-  const confirmed = Math.min(match.length, match.evidence / CAUTION.proof)
+  const confirmed = Math.min(
+    match.length,
+    match.evidence / (TUNING.proof * weightOf(index.units[match.from]))
+  )
   const slips = Math.min(unmatched + (match.kind === 'near' ? 1 : 0), MAX_SLIP)
-  const carried = previous.support - CAUTION.supportDecay * strictnessOf(previous) * unmatched
+  const heard = Math.min(STRAY_TOKENS, previous.strays + unmatched, gap.sincePause)
+  const strays = match.kind === 'near' ? heard + match.length : Math.max(0, heard - 1.5 * confirmed)
   const size = sizeBefore[match.to] - sizeBefore[match.from]
-  const { looseness } = previous
+  const { looseness, samples } = previous
+  const step = Math.max(TUNING.leniencyRate, 1 / (samples + TUNING.firstSamples))
   return {
     match,
     previous,
@@ -103,11 +107,14 @@ function linkAfter(
     score,
     odds: score,
     inStep,
-    support: Math.min(MAX_SUPPORT, size + (inStep ? Math.max(0, carried) : 0)),
+    support: Math.min(MAX_SUPPORT, size + (inStep ? previous.support : 0)),
     runStart: inStep ? previous.runStart : match.from,
-    doubt: Math.max(inStep ? previous.doubt : 0, doubtOf(index, gap, kind)) - confirmed,
+    strays,
+    doubt:
+      Math.max(kind === 'come back' ? 0 : previous.doubt, doubtOf(index, gap, kind)) - confirmed,
     left: inStep || kind === 'aside' ? previous.left : previous.position,
-    looseness: inStep ? looseness + TUNING.leniencyRate * (slips - looseness) : looseness,
+    looseness: inStep ? looseness + step * (slips - looseness) : looseness,
+    samples: samples + 1,
   }
 }
 

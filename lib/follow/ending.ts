@@ -28,16 +28,14 @@ export function hasTrailedOff(
   position: number,
   unmatched: number
 ): boolean {
-  const { script, opensClause } = index
+  const { script, unreadAt } = index
   const skip = recentSkip(index, alignment)
   const left = spokenLength(script, position)
   // Closing words with other speech around them are an aside.
   const isQuoted = skip && (skip.strays >= STRAY_TOKENS || unmatched >= left + STRAY_TOKENS)
   if (position === 0 || isQuoted || left > MAX_MISHEARD) return false
   if (left === 0) return true
-  if (unmatched === 0) {
-    return left <= MAX_DROPPED && !opensClause.subarray(position, script.requiredEnd).includes(1)
-  }
+  if (unmatched === 0) return left <= MAX_DROPPED && unreadAt[position] > 0
   const leftTokens = script.requiredBefore[script.requiredEnd] - script.requiredBefore[position]
   const said = (unmatched * left) / leftTokens
   return said >= left - MAX_DROPPED && unmatched <= left * BEATS_PER_TOKEN + STRAY_TOKENS

@@ -108,7 +108,7 @@ export class Follower {
 
   /** Aligns any text as if it were read from this position. It moves nothing. */
   alignFrom(position: number, text: string): Alignment {
-    const aligner = new Aligner(this.index, [originAt(position, 0, this.best?.looseness)])
+    const aligner = new Aligner(this.index, [originAt(position, 0, this.best)])
     aligner.align(text, this.termHelp.corrections)
     return { ...aligner.trace(0), command: null }
   }

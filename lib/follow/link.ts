@@ -15,15 +15,20 @@ export type Link = {
   /** Characters matched lately on this run, and the position at which the run began. */
   support: number
   runStart: number
+  /** Tokens heard lately that were not the script's, less what has matched since. */
+  strays: number
   /** How many more tokens must match before this is taken for reading, and not for an aside. */
   doubt: number
-  /** The position that the chain's last skip or repeat left. */
+  /** The position that the chain's last skip or repeat left, if it has had one. */
   left: number
   /** The running mean of unmatched tokens per match, while in step. */
   looseness: number
+  /** How many matches that mean rests on. */
+  samples: number
 }
 
-export function originAt(position: number, heardCount: number, looseness = 0): Link {
+/** The start of a chain. What is known of the `reader`'s looseness is kept. */
+export function originAt(position: number, heardCount: number, reader?: Link | null): Link {
   return {
     match: null,
     previous: null,
@@ -34,9 +39,11 @@ export function originAt(position: number, heardCount: number, looseness = 0): L
     inStep: true,
     support: 0,
     runStart: position,
+    strays: 0,
     doubt: 0,
-    left: position,
-    looseness,
+    left: -Infinity,
+    looseness: reader?.looseness ?? 0,
+    samples: reader?.samples ?? 0,
   }
 }
 

@@ -1,7 +1,9 @@
 import type { Unit } from './language'
-import { WINDOW, WINDOW_AHEAD, within, type Scope } from './scope'
+import type { Link } from './link'
+import { findNearSounds } from './near-sounds'
+import { scopeAround, WINDOW, WINDOW_AHEAD, within, type Scope } from './scope'
 import type { ScriptIndex, Stretch, Wordings } from './script-index'
-import { TUNING } from './tuning'
+import { TUNING, weightOf } from './tuning'
 import { countBelow } from '@/lib/collections'
 
 /** A stretch of the script that the last `length` heard tokens may stand for. */
@@ -11,21 +13,38 @@ export type Match = Stretch & {
   evidence: number
 }
 
-export const HEARD_MEMORY = 100
 const COMMON_SHIFT = 25
+const CLEAR_LEAD = 3
+const CLEAR_SUPPORT = 5
 const FAR_MATCHES = 3
 const MAX_JOINED_WORDS = 4
 
-/** Finds the matches that end at the last heard token. */
+/** Finds the matches that end at the last heard token. `links` and `heardCount` are from before it. */
 export function findMatches(
   index: ScriptIndex,
   corrections: Wordings,
   heard: Unit[],
-  scope: Scope
+  links: Link[],
+  heardCount: number
 ): Match[] {
+  const [best, rival] = links
+  const { position } = best
+  const unmatched = heardCount - best.heardCount
   const unit = heard[heard.length - 1]
-  const worth = worthIn(scope, heard)
-  const bonus = unit.isWord ? TUNING.wordBonus : 0
+  const isNext = unmatched === 0 && index.units[position]?.key === unit.key
+  // Most tokens are the next of a sentence that is plainly being read, and need no search.
+  const isClear = best.support >= CLEAR_SUPPORT && (!rival || best.odds - rival.odds > CLEAR_LEAD)
+  if (isNext && isClear && index.unreadAt[position] > 0) {
+    const evidence = worthOf(unit)(1)
+    return [{ from: position, to: position + 1, length: 1, kind: 'exact', evidence }]
+  }
+  const matches = search(index, corrections, heard, scopeAround(links, heardCount))
+  return isNext ? matches : matches.concat(findNearSounds(index, heard, best, unmatched))
+}
+
+function search(index: ScriptIndex, corrections: Wordings, heard: Unit[], scope: Scope): Match[] {
+  const unit = heard[heard.length - 1]
+  const worth = worthOf(unit)
   const matches: Match[] = []
   const near = (starts: number[] | undefined): number[] => within(scope, starts, (start) => start)
 
@@ -39,13 +58,13 @@ export function findMatches(
     for (const { from, to } of nearby) {
       // A longer wording must outweigh its own tokens, matched one by one.
       const tokens = (kind === 'corrected' ? Math.max : Math.min)(length, to - from)
-      const evidence = worth(nearby.length) * tokens - TUNING.reworded
+      const evidence = worth(nearby.length) * tokens
       matches.push({ from, to, length, kind, evidence })
     }
   }
 
   const exact = near(index.byKey.get(unit.key))
-  add(exact, 1, { length: 1, kind: 'exact', evidence: worth(exact.length) + bonus })
+  add(exact, 1, { length: 1, kind: 'exact', evidence: worth(exact.length) })
   let alike: number[] = []
   for (const sound of unit.sounds) alike = alike.concat(near(index.bySound.get(sound)))
   alike = alike.filter((at) => index.units[at].key !== unit.key)
@@ -62,7 +81,7 @@ export function findMatches(
     addWordings(corrections.byKey.get(key), length, 'corrected')
     if (allWords) {
       // The same letters, spaced differently.
-      const respaced = { length, kind: 'exact', evidence: worth(1) + bonus } as const
+      const respaced = { length, kind: 'exact', evidence: worth(1) } as const
       if (length > 1) add(near(index.byKey.get(key)), 1, respaced)
       if (length !== 2) add(near(index.byPair.get(key)), 2, respaced)
     }
@@ -72,7 +91,7 @@ export function findMatches(
 
   if (scope.isSearching && heard.length > 1) {
     const far = farPairs(scope, index.byPair.get(heard[heard.length - 2].key + unit.key) ?? [])
-    const evidence = worth(exact.length + 1) + bonus
+    const evidence = worth(exact.length + 1)
     const seconds = far.map((from) => from + 1)
     add(far, 2, { length: 2, kind: 'exact', evidence: 2 * evidence })
     add(seconds, 1, { length: 1, kind: 'exact', evidence })
@@ -80,16 +99,11 @@ export function findMatches(
   return matches
 }
 
-/** A token says more the rarer it is: in the window, in recent speech and in the language. */
-function worthIn({ window }: Scope, heard: Unit[]): (occurrences: number) => number {
-  const unit = heard[heard.length - 1]
-  let byChance = TUNING.smoothing + TUNING.commonWeight / (unit.rank + COMMON_SHIFT)
-  for (let at = Math.max(0, heard.length - HEARD_MEMORY); at < heard.length - 1; at++) {
-    if (heard[at] === unit) byChance += TUNING.heardWeight
-  }
-  const scale = WINDOW / (window.to - window.from)
-  const weight = TUNING.rarity * (unit.isWord ? TUNING.wordWeight : 1)
-  return (occurrences) => weight * Math.log(1 + WINDOW / (occurrences * scale + byChance))
+/** A token says more the rarer it is, in the window and in the language. */
+function worthOf(unit: Unit): (occurrences: number) => number {
+  const byChance = TUNING.commonWeight / (unit.rank + COMMON_SHIFT)
+  const weight = TUNING.rarity * weightOf(unit)
+  return (occurrences) => weight * Math.log(1 + WINDOW / (occurrences + byChance))
 }
 
 /** The nearest of a pair's places on each side, beyond the reach of single tokens. */

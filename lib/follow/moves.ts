@@ -1,6 +1,7 @@
 import type { Link } from './link'
 import type { ScriptIndex } from './script-index'
-import { CAUTION, TUNING } from './tuning'
+import { TUNING } from './tuning'
+import { clamp } from '@/lib/collections'
 import { isOptional } from '@/lib/script/parse'
 
 /** What the reader did between two matches, and how unlikely that is. */
@@ -15,57 +16,65 @@ export type Gap = {
   sincePause: number
 }
 
-const ASIDE_TOKENS = 6
 /** Distance is counted in sentences, and this many tokens count as one where there are no stops. */
 const LONG_SENTENCE = 50
-const STRAY_TOKENS = 4
+/** A skip that opens an utterance stays among the chains, for the spec's plain rule to see. */
+const DEAREST_OPENING = 8.5
 const SAME_PLACE = 3
+export const STRAY_TOKENS = 4
+const RETAKE_DOUBT = 3
+const MISHEARD_EDGE = 2
 
-/** The likeliest way across a gap. A jump that would cost more than `limit` is not looked into. */
+/** The likeliest way across a gap. A jump that must cost more than `limit` is not looked into. */
 export function cheapestMove(index: ScriptIndex, gap: Gap, limit: number): Move {
   const { link, to, unmatched } = gap
   const isForward = to >= link.position
-  let kind: Move['kind'] = 'read on'
-  let cost = Infinity
+  const move: Move = { kind: 'read on', cost: Infinity }
   if (isForward) {
     const passed = passedOver(index, link.position, to)
-    cost = Math.min(readOn(link, unmatched, passed), readOnGarbled(unmatched, passed))
-    const aside = wait(index, link, unmatched) + TUNING.dropped * passed + TUNING.followOn
-    if (aside < cost) [kind, cost] = ['aside', aside]
+    move.cost = Math.min(readOn(link, unmatched, passed), readOnGarbled(unmatched, passed))
+    if (unmatched > 0) consider(move, 'aside', aside(index, gap, passed))
   }
-  const worthTrying = Math.min(cost, limit)
-  if (worthTrying > (isForward ? TUNING.skip : TUNING.repeat) - TUNING.afterPause) {
-    const jump = isForward ? skip(index, gap) : repeat(index, gap)
-    if (jump < cost) [kind, cost] = [isForward ? 'skip' : 'repeat', jump]
-  }
+  const bound = Math.min(move.cost, limit)
+  if (isForward && bound > TUNING.skip) consider(move, 'skip', skip(index, gap))
+  if (!isForward && bound > TUNING.repeat) consider(move, 'repeat', repeat(index, gap))
   if (to >= link.left && to <= link.left + SAME_PLACE) {
-    const back = comeBack(index, gap)
-    if (back < cost) [kind, cost] = ['come back', back]
+    consider(move, 'come back', comeBack(index, gap))
   }
-  return { kind, cost }
+  return move
 }
 
 /** The cost of speech that has matched nothing so far. An aside costs the same however long. */
 export function wait({ unreadAt }: ScriptIndex, link: Link, unmatched: number): number {
   if (unmatched === 0) return 0
   const strictness = strictnessOf(link)
-  const aside = TUNING.aside + (unreadAt[link.position] > 1 ? strictness * TUNING.interruption : 0)
-  return Math.min(aside, strictness * (TUNING.slip + TUNING.inserted * unmatched))
+  const most = TUNING.aside + (unreadAt[link.position] > 1 ? strictness * TUNING.interruption : 0)
+  return Math.min(most, strictness * (TUNING.slip + TUNING.inserted * unmatched))
 }
 
-/** An aside may hold a word that comes next, or quote a line. What follows stray words must prove more. */
+/**
+ * How many tokens must match after a move before it is believed. An aside may hold a word that
+ * comes next, or quote a whole line, so a move out of stray words must prove the more the further
+ * it goes. A poor recogniser's words are all stray, and prove nothing against its reader.
+ */
 export function doubtOf(index: ScriptIndex, gap: Gap, kind: Move['kind']): number {
   const { link, to, unmatched, sincePause } = gap
-  const strays = Math.min(unmatched, sincePause, STRAY_TOKENS)
-  if (strays <= 0) return 0
-  const passed = passedOver(index, link.position, to)
-  const isNear = kind === 'come back' || (passed >= 0 && passed <= SAME_PLACE)
-  const tokens = isNear
-    ? CAUTION.nearDoubt
-    : index.opensClause[to]
-      ? CAUTION.edgeDoubt
-      : CAUTION.farDoubt
-  return (tokens * strays) / STRAY_TOKENS / (1 + CAUTION.trust * link.looseness ** 2)
+  const heard = Math.min(link.strays + unmatched, sincePause)
+  const goesOn = unmatched === 0 && to === link.position && link.match?.kind !== 'near'
+  if (heard <= 0 || goesOn) return 0
+  // A sentence's last words and the next one's first may simply have been misheard.
+  const edges = kind === 'skip' ? [index.unreadAt[link.position], intoSentence(index, to)] : []
+  const misheard = edges.reduce((sum, edge) => sum + (edge <= MISHEARD_EDGE ? edge : 0), 0)
+  const strays = clamp(heard - misheard, 0, STRAY_TOKENS) / STRAY_TOKENS
+
+  let tokens = TUNING.farDoubt
+  if (kind === 'come back' || (kind === 'read on' && link.samples === 0)) tokens = TUNING.nearDoubt
+  else if (kind === 'repeat' && index.opensClause[to]) tokens = RETAKE_DOUBT
+  else if (to >= link.position && link.inStep) {
+    const passed = passedOver(index, link.position, to)
+    tokens = Math.min(tokens, TUNING.nearDoubt + TUNING.passedDoubt * passed)
+  }
+  return (tokens * strays) / (1 + TUNING.trust * link.looseness ** 4)
 }
 
 /** Slips cost less for a reader who keeps making them, or whose recogniser does. */
@@ -73,9 +82,15 @@ export function strictnessOf({ looseness }: Link): number {
   return 1 / (1 + TUNING.leniency * looseness)
 }
 
+function consider(move: Move, kind: Move['kind'], cost: number): void {
+  if (cost >= move.cost) return
+  move.kind = kind
+  move.cost = cost
+}
+
 /** The next words, but for a few that were misheard, added or dropped. */
 function readOn(link: Link, unmatched: number, passed: number): number {
-  if (unmatched + passed === 0) return TUNING.followOn
+  if (unmatched + passed === 0) return 0
   const misheard = Math.min(unmatched, passed)
   const added = TUNING.slip + TUNING.inserted * (unmatched - misheard)
   const lost = TUNING.misheard * misheard + TUNING.dropped * (passed - misheard)
@@ -89,48 +104,47 @@ function readOnGarbled(unmatched: number, passed: number): number {
   return TUNING.aside + TUNING.garbled + TUNING.drift * drift
 }
 
-/** Readers seldom skip from the middle of a sentence, or straight out of an aside. */
+/** Words that are not in the script, and then on from the same place. */
+function aside(index: ScriptIndex, { link, unmatched }: Gap, passed: number): number {
+  return wait(index, link, unmatched) + TUNING.dropped * passed
+}
+
 function skip(index: ScriptIndex, gap: Gap): number {
-  const { link, unmatched } = gap
-  const unread = Math.min(TUNING.maxUnread, TUNING.unread * index.unreadAt[link.position])
-  const afterAside = TUNING.afterAside * strictnessOf(link) * Math.min(1, unmatched / ASIDE_TOKENS)
-  return TUNING.skip + unread + afterAside + TUNING.distance * travel(index, gap) + land(index, gap)
+  const cost = TUNING.skip + travel(index, gap) + land(index, gap)
+  return gap.sincePause === 0 && gap.unmatched === 0 ? Math.min(cost, DEAREST_OPENING) : cost
 }
 
 function repeat(index: ScriptIndex, gap: Gap): number {
-  return TUNING.repeat + TUNING.repeatDistance * travel(index, gap) + land(index, gap)
+  return TUNING.repeat + travel(index, gap) + land(index, gap)
 }
 
 /** Picking up where the last skip or repeat began, however far that is. */
 function comeBack(index: ScriptIndex, { link, to, unmatched }: Gap): number {
-  return TUNING.comeBack + wait(index, link, unmatched) + TUNING.dropped * (to - link.left)
+  return TUNING.repeat + wait(index, link, unmatched) + TUNING.dropped * (to - link.left)
 }
 
 function travel({ script: { sentenceAt } }: ScriptIndex, { link, to }: Gap): number {
   const sentences = Math.abs(sentenceAt[to] - sentenceAt[link.position])
   const distance = Math.max(sentences, Math.abs(to - link.position) / LONG_SENTENCE)
-  return Math.log(1 + distance)
+  return TUNING.distance * Math.log(1 + distance)
 }
 
 /** A jump mostly lands on a sentence's first word, which may be misheard, and else on a clause's. */
-function land(index: ScriptIndex, { link, to, unmatched, sincePause }: Gap): number {
-  const { sentences, sentenceAt } = index.script
-  const missed = passedOver(index, sentences[sentenceAt[to]].from, to)
+function land(index: ScriptIndex, { link, to, unmatched }: Gap): number {
+  const missed = intoSentence(index, to)
   const misheard = Math.min(unmatched, missed)
-  const atStart =
-    wait(index, link, unmatched - misheard) +
-    (missed > 0 ? readOn(link, misheard, missed) : 0) -
-    (sincePause === misheard ? TUNING.afterPause : 0)
-  const partWay =
-    wait(index, link, unmatched) +
-    TUNING.partWay * (index.opensClause[to] ? 0.5 : 1) -
-    (sincePause === 0 ? TUNING.afterPause : 0)
+  const atStart = wait(index, link, unmatched - misheard) + readOn(link, misheard, missed)
+  const partWay = wait(index, link, unmatched) + TUNING.partWay * (index.opensClause[to] ? 0.5 : 1)
   return Math.min(atStart, partWay)
+}
+
+function intoSentence(index: ScriptIndex, to: number): number {
+  const { sentences, sentenceAt } = index.script
+  return passedOver(index, sentences[sentenceAt[to]].from, to)
 }
 
 /** Optional text is passed for nothing, unless the reader is heard in it. */
 function passedOver({ script }: ScriptIndex, from: number, to: number): number {
-  return isOptional(script, to)
-    ? to - from
-    : script.requiredBefore[to] - script.requiredBefore[from]
+  if (isOptional(script, to)) return to - from
+  return script.requiredBefore[to] - script.requiredBefore[from]
 }

@@ -3,7 +3,7 @@ import type { Link } from './link'
 import type { Match } from './matches'
 import { strictnessOf } from './moves'
 import type { ScriptIndex } from './script-index'
-import { TUNING } from './tuning'
+import { TUNING, weightOf } from './tuning'
 import { clamp } from '@/lib/collections'
 
 const MIN_RUN = 2
@@ -24,13 +24,13 @@ export function findNearSounds(
   unmatched: number
 ): Match[] {
   const last = heard[heard.length - 1]
-  if (unmatched === 0 && units[best.position]?.key === last.key) return []
   const recent = heard.slice(-MAX_HEARD).map((unit) => unit.phones)
   const said = recent.join('')
   const lastStart = said.length - last.phones.length
   const reach = best.position + Math.min(unmatched, MAX_UNMATCHED) + TOKENS_AHEAD
   const first = Math.max(0, best.position - TOKENS_BEHIND)
   const strictness = strictnessOf(best)
+  const worth = TUNING.phone * weightOf(last)
   const matches: Match[] = []
 
   for (let token = first; token < clamp(reach, 0, units.length); token++) {
@@ -47,11 +47,9 @@ export function findNearSounds(
           const shared = Math.min(run, end + 1 - start)
           if (shared < MIN_RUN) continue
           while (phonesBefore[from] > at + 1 - shared) from--
-          const unlike =
-            said.length - start + phonesBefore[token + 1] - phonesBefore[from] - 2 * shared
-          const evidence =
-            TUNING.phone * shared - strictness * (TUNING.nearSound + TUNING.unlike * unlike)
-          matches.push({ from, to: token + 1, length, kind: 'near', evidence })
+          const tokens = Math.max(length, token + 1 - from)
+          const evidence = worth * shared - strictness * TUNING.nearSound * tokens
+          if (evidence > 0) matches.push({ from, to: token + 1, length, kind: 'near', evidence })
         }
       }
     }

@@ -30,7 +30,7 @@ export function scopeAround(links: Link[], heardCount: number): Scope {
   const isBeyond = (position: number): boolean => position < from || position >= to
   const lead = links.find((link) => isBeyond(link.position))?.position ?? centre
   const leads = [lead, best.left]
-    .filter(isBeyond)
+    .filter((start) => start >= 0 && isBeyond(start))
     .map((start) => ({ from: start, to: start + LEAD_WINDOW }))
   return { centre, window: { from, to }, leads, isSearching }
 }

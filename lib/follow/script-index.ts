@@ -136,7 +136,7 @@ function countUnread({ sentences, requiredBefore }: ParsedScript): Int32Array {
 }
 
 function findClauses({ tokens, shown }: ParsedScript): Uint8Array {
-  const opensClause = new Uint8Array(tokens.length)
+  const opensClause = new Uint8Array(tokens.length).fill(1, 0, 1)
   for (let at = 1; at < tokens.length; at++) {
     const from = tokens[at - 1].end
     const to = tokens[at].start

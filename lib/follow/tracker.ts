@@ -4,8 +4,7 @@ import { WINDOW_AHEAD } from './scope'
 import type { ScriptIndex } from './script-index'
 import { sentenceToSay } from './sentence-to-say'
 import type { TermHelp } from './term-help'
-import { CAUTION } from './tuning'
-import { clamp } from '@/lib/collections'
+import { TUNING } from './tuning'
 import { isOptional } from '@/lib/script/parse'
 
 const MIN_MATCH = 4
@@ -20,6 +19,7 @@ export class Tracker {
   heardCount = 0
   /** Chains that end before this many tokens heard cannot take the place back. */
   private settledAt = 0
+  private runStart = -1
 
   constructor(private readonly index: ScriptIndex) {}
 
@@ -27,12 +27,14 @@ export class Tracker {
     this.position = position
     this.heardCount = heardCount
     this.settledAt = 0
+    this.runStart = -1
   }
 
   /** Returns the link that the reader is found on, or null while there is doubt. */
   follow(links: Link[], aligner: Aligner, termHelp: TermHelp): Link | null {
     const ahead = links.filter(
-      (link) => link.position > this.position && this.isLongEnough(link, termHelp)
+      (link) =>
+        link.position > this.position && (this.readsOn(link) || this.isLongEnough(link, termHelp))
     )
     const likely = ahead.find((link) => this.isLikelyAhead(link, links))
     const latest = links.find((link) => aligner.endOf(link) > 0)
@@ -42,6 +44,7 @@ export class Tracker {
       if (link === plain && link !== links[0]) this.settledAt = link.heardCount
       this.position = link.position
       this.heardCount = link.heardCount
+      this.runStart = link.runStart
       return link
     }
     const [best] = links
@@ -52,13 +55,13 @@ export class Tracker {
   private isLikelyAhead(link: Link, links: Link[]): boolean {
     const { requiredBefore } = this.index.script
     const distance = Math.max(1, requiredBefore[link.position] - requiredBefore[this.position])
-    if (link.match?.kind === 'near' && link.looseness < CAUTION.nearLooseness) return false
+    if (link.match?.kind === 'near' && link.looseness < TUNING.nearLooseness) return false
     if (link.doubt > 0 || (distance > LEEWAY && this.isOneWord(link))) return false
     if (distance > WINDOW_AHEAD && link.support <= MIN_MATCH) return false
-    const needed =
-      clamp(CAUTION.caution * Math.log(distance), 0, CAUTION.maxCaution) +
-      (distance > WINDOW_AHEAD ? CAUTION.farCaution : 0)
-    return oddsWithin(links, link.position - Math.min(LEEWAY, distance - 1), Infinity) >= needed
+    const needed = TUNING.caution * Math.log(distance)
+    const first = link.position - Math.min(LEEWAY, distance - 1)
+    const likeliest = links.find(({ position }) => position >= first && position <= link.position)
+    return link === likeliest && oddsWithin(links, first, Infinity) >= needed
   }
 
   /** A repeat, or reading on from before a false jump. A result that takes back a word is neither. */
@@ -71,7 +74,7 @@ export class Tracker {
     const isNearby = sentenceAt[best.position] >= sentenceAt[this.position - 1] - 1
     if (!isNearby && !this.isLongEnough(best, termHelp)) return null
     const odds = oddsWithin(links, best.position - LEEWAY, best.position + LEEWAY)
-    return odds >= CAUTION.backCaution * Math.log(this.position - best.position) ? best : null
+    return odds >= TUNING.backCaution * Math.log(this.position - best.position) ? best : null
   }
 
   /** The spec's rule is the floor: a match in its window needs no odds if nothing speaks against it. */
@@ -97,6 +100,10 @@ export class Tracker {
       support >= before[to] - before[from] &&
       !isOptional(script, position - 1)
     )
+  }
+
+  private readsOn({ runStart, match }: Link): boolean {
+    return runStart === this.runStart && match?.kind === 'exact' && match.from === this.position
   }
 
   private isOneWord({ position, runStart, match }: Link): boolean {

@@ -1,51 +1,65 @@
+import type { Unit } from './language'
+
+/**
+ * Evidence and costs are natural logarithms of odds, and doubts are counts of tokens.
+ * bench/fit/ writes these values; docs/following.md says how.
+ */
 export const TUNING = {
-  rarity: 0.773,
-  smoothing: 0.397,
-  heardWeight: 1.52,
-  commonWeight: 980,
-  followOn: 0.288,
-  wordBonus: 0.886,
-  bySound: 2.47,
-  reworded: 0.233,
-  phone: 0.947,
-  nearSound: 2,
-  unlike: 0.5,
-  slip: 1.32,
-  misheard: 1.37,
-  inserted: 0.64,
-  dropped: 1.83,
-  leniency: 1.49,
-  leniencyOfLoss: 1.89,
-  leniencyRate: 0.108,
-  looseMatch: 0.125,
-  widening: 1140,
-  aside: 3,
-  interruption: 1.34,
-  garbled: 4,
-  drift: 0.924,
-  skip: 4.26,
-  repeat: 5.54,
-  distance: 0.865,
-  afterPause: 1.08,
-  afterAside: 1.47,
-  partWay: 4.69,
-  unread: 0.322,
-  maxUnread: 2.78,
-  comeBack: 7.92,
-  wordWeight: 1.31,
-  repeatDistance: 1.36,
+  /** A match is worth `rarity × ln(window ÷ its occurrences nearby)`. */
+  rarity: 0.783,
+  /** A common token counts as `commonWeight ÷ (its rank + 25)` more occurrences. */
+  commonWeight: 649,
+  wordWeight: 1.52,
+  bySound: 1.71,
+  /** A run of like sounds earns `phone` for each, and pays `nearSound` for each token. */
+  phone: 0.787,
+  nearSound: 1.56,
+
+  /** Reading on: once for a gap, and then for each token in it. */
+  slip: 1.84,
+  misheard: 1.1,
+  inserted: 0.482,
+  dropped: 1.46,
+  /** A long misheard stretch costs this beyond an aside, and more as the two lengths differ. */
+  garbled: 2.91,
+  drift: 0.825,
+
+  /** Slips cost less for a reader who keeps making them, such as one who paraphrases. */
+  leniency: 0.99,
+  leniencyOfLoss: 1.24,
+  /** How fast that is learnt. The first matches count as if this many had gone before. */
+  leniencyRate: 0.0599,
+  firstSamples: 4.72,
+  /** The window grows by this many tokens for such a reader. */
+  widening: 1000,
+
+  /** Speech that is not in the script costs this much at most, and more in mid-sentence. */
+  aside: 3.76,
+  interruption: 1.7,
+
+  skip: 7.2,
+  repeat: 5.32,
+  distance: 0.735,
+  /** Landing inside a sentence; half as much after a comma. */
+  partWay: 5.06,
+
+  /** After stray words: near the place, for each token passed, and at most. */
+  nearDoubt: 0.9,
+  passedDoubt: 0.342,
+  farDoubt: 7.75,
+  /** A token with this much evidence takes one off the doubt. */
+  proof: 2.7,
+  /** How soon doubt fades as a reader's looseness grows. */
+  trust: 120,
+  /** The looseness from which like sounds alone may move the place. */
+  nearLooseness: 0.296,
+
+  /** The odds that the place needs before it moves: `caution × ln(distance)`. */
+  caution: 1.2,
+  backCaution: 0.75,
 }
 
-export const CAUTION = {
-  nearDoubt: 2,
-  edgeDoubt: 3,
-  farDoubt: 8,
-  proof: 4,
-  nearLooseness: 0.3,
-  trust: 20,
-  supportDecay: 0.2,
-  caution: 1.2,
-  maxCaution: 4.3,
-  farCaution: 1.6,
-  backCaution: 1,
+/** A word says more than a syllable. */
+export function weightOf({ isWord }: Unit): number {
+  return isWord ? TUNING.wordWeight : 1
 }

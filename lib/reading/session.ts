@@ -10,8 +10,6 @@ import type { TermHelp } from '@/lib/follow/term-help'
 import type { FollowMode, Locale, TermInput } from '@/lib/model'
 import type { ParsedScript } from '@/lib/script/parse'
 
-export { IDLE_SNAPSHOT, type ReadingState } from './snapshot'
-
 export type ReadingOptions = {
   mode: FollowMode
   locale: Locale
