@@ -13,11 +13,11 @@ export class ReadingMemory {
     return sentenceAround(script, this.parts.stores.progressOf(scriptId).offset)
   }
 
-  note({ script, scriptId, isDemo, state, mode, locale, view, brightSentence }: Reading): void {
+  note({ script, scriptId, isDemo, state, mode, locale, view }: Reading): void {
     if (!script || !scriptId || isDemo) return
     const { stores, now } = this.parts
-    const isAtStart = state === 'finished' || brightSentence === 0
-    const offset = isAtStart ? 0 : script.sentences[brightSentence].start
+    const sentence = state === 'finished' ? 0 : sentenceToResume({ script, view })
+    const offset = sentence === 0 ? 0 : script.sentences[sentence].start
     if (offset !== stores.progressOf(scriptId).offset) stores.changeProgress(scriptId, { offset })
 
     if (state === 'running' && mode !== 'fixed') {
@@ -27,4 +27,9 @@ export class ReadingMemory {
     const measured = this.meter.take(pace[locale])
     if (measured) stores.changeSettings({ pace: { ...pace, [locale]: measured } })
   }
+}
+
+/** The sentence of the next word to say. In sentence mode the highlight may be one further on. */
+export function sentenceToResume({ script, view }: Pick<Reading, 'script' | 'view'>): number {
+  return script?.sentenceAt[positionAt(script, view)] ?? 0
 }

@@ -6,7 +6,7 @@ import { pass } from '@/test/clock'
 import { launch, live } from '@/test/launch'
 import { speech } from '@/test/mocks/expo-speech-recognition'
 import { storage } from '@/test/mocks/async-storage'
-import { setAppState } from '@/test/mocks/system'
+import { resetPhone, setAppState } from '@/test/mocks/system'
 import { chineseText } from '@/test/random'
 import { LESSON } from '@/test/records'
 
@@ -41,6 +41,19 @@ describe('the place', () => {
     app.finish()
     await launch()
     expect(reading()).toMatchObject({ state: 'idle', view: 0 })
+  })
+
+  test.each([
+    ['at a sentence’s end, the next one', 'voice', '早晨各位同學今日上地理堂', '請'],
+    ['late in a sentence in sentence mode, that one', 'sentence', '早晨各位同學今日上地理', '今'],
+  ])('an interruption and a kill resume alike: %s', async (_, followMode, words, next) => {
+    await read(words, { scripts: [{}], settings: { followMode } })
+    setAppState('background')
+    expect(LESSON[reading().view]).toBe(next)
+    resetPhone()
+    await read(words, { scripts: [{}], settings: { followMode } })
+    await launch()
+    expect(LESSON[reading().view]).toBe(next)
   })
 
   test('each script keeps its own', async () => {

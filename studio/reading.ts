@@ -1,7 +1,7 @@
 import type { CueLog } from './cue-log'
 import type { Listener, Microphone } from './microphone'
 import type { StudioParts } from './parts'
-import { ReadingMemory } from './reading-memory'
+import { ReadingMemory, sentenceToResume } from './reading-memory'
 import { DEMO_SCRIPT } from '@/lib/reading/demo'
 import { speedSettingFor } from '@/lib/reading/running-time'
 import { ReadingSession, type ReadingOptions } from '@/lib/reading/session'
@@ -43,7 +43,7 @@ export class Reading {
   }
 
   get bookmark(): Bookmark {
-    return { sentence: this.view.brightSentence, elapsedMs: this.elapsedMs }
+    return { sentence: sentenceToResume(this.view), elapsedMs: this.elapsedMs }
   }
 
   suggestions(): ReturnType<ReadingSession['suggestions']> {
@@ -68,7 +68,8 @@ export class Reading {
   /** Pauses at the start of the sentence, which the reader will say again. */
   interrupt({ wasInterrupted = false } = {}): void {
     this.pause()
-    if (this.view.state === 'paused') this.act((session) => session.reread(), { wasInterrupted })
+    if (this.view.state !== 'paused') return
+    this.act((session) => session.tapSentence(sentenceToResume(this.view)), { wasInterrupted })
   }
 
   finish(): void {
