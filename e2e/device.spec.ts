@@ -22,7 +22,9 @@ async function openAdapters(page, html = '') {
   return () => page.evaluate('seen.splice(0)')
 }
 
-test('keys are named once, but not while typing or on a button reached by Tab', async ({ page }) => {
+test('keys are named once, but not while typing or on a button reached by Tab', async ({
+  page,
+}) => {
   const seen = await openAdapters(page, `<input /><button onclick="seen.push('click')">Go</button>`)
   await page.evaluate('void device.watchKeys((key) => seen.push(key))')
   const press = async (...keys) => {

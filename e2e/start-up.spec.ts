@@ -8,7 +8,9 @@ test('the Library shows before the rest of the app, and a demo asked for then st
 }) => {
   let release
   const held = new Promise((resolve) => (release = resolve))
-  await page.route(/\/(contents|media)-\w+\.js$|\.ttf$/, (route) => held.then(() => route.continue()))
+  await page.route(/\/(contents|media)-\w+\.js$|\.ttf$/, (route) =>
+    held.then(() => route.continue())
+  )
   await app.open('/')
   const demo = app.button(/demo/i)
   await expect(demo).toBeVisible()
