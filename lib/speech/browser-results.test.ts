@@ -50,13 +50,16 @@ test('however a browser settles its results, no word is lost or doubled', () => 
           pending.push(speech.gap + text)
           const resultIndex = finals.length
           for (const size of sizes.next().value) {
-            if (size <= pending.length) finals.push(resultOf(pending.splice(0, size).join(''), true))
+            if (size <= pending.length)
+              finals.push(resultOf(pending.splice(0, size).join(''), true))
           }
           const interim = pending.length > 0 ? [resultOf(pending.join(''), false)] : []
           results.read({ resultIndex, results: [...finals, ...interim] })
         }
       }
-      expect(normalize([...texts.values()].join(''))).toBe(normalize(textOf(speech, speech.phrases)))
+      expect(normalize([...texts.values()].join(''))).toBe(
+        normalize(textOf(speech, speech.phrases))
+      )
     })
   )
 })

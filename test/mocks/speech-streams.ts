@@ -2,17 +2,24 @@ import * as fc from 'fast-check'
 
 /** A recogniser's raw result, or the end of its run. */
 export type StreamStep = { afterMs: number } & (
-  | { text: string; isFinal?: boolean; confidence?: number }
-  | { end: true }
+  { text: string; isFinal?: boolean; confidence?: number } | { end: true }
 )
 
 const VOCABULARIES = [
-  { gap: '', stop: '。', words: [...'早晨各位同學今日上地理堂請打開課本第一頁我哋講香港嘅山水天氣交通好多人都鍾意行街食飯'] },
+  {
+    gap: '',
+    stop: '。',
+    words: [
+      ...'早晨各位同學今日上地理堂請打開課本第一頁我哋講香港嘅山水天氣交通好多人都鍾意行街食飯',
+    ],
+  },
   {
     gap: ' ',
     stop: '.',
     words:
-      'good morning we need more time today the camera has a great lens and it is one of my own so let us see how this works in low light before you buy'.split(' '),
+      'good morning we need more time today the camera has a great lens and it is one of my own so let us see how this works in low light before you buy'.split(
+        ' '
+      ),
   },
 ]
 const WRONG_GUESSES = { '': '咦', ' ': 'uh' }
@@ -87,7 +94,11 @@ export const STREAMS: Record<string, (speech: Speech) => StreamStep[]> = {
     END,
   ],
   'Chrome on Android: every guess a final with no confidence': (speech) => [
-    ...segments(speech).map((step) => ({ ...step, isFinal: true, confidence: step.isFinal ? 0.9 : 0 })),
+    ...segments(speech).map((step) => ({
+      ...step,
+      isFinal: true,
+      confidence: step.isFinal ? 0.9 : 0,
+    })),
     END,
   ],
 }
@@ -108,7 +119,9 @@ function segments(speech, lead = '') {
 function partials({ gap }, { words, restMs }, head = '') {
   return words.flatMap(({ text, ms, isMisheard }, at) => {
     const before = words.slice(0, at).map((word) => word.text)
-    const [guess, right] = [WRONG_GUESSES[gap], text].map((last) => head + [...before, last].join(gap))
+    const [guess, right] = [WRONG_GUESSES[gap], text].map(
+      (last) => head + [...before, last].join(gap)
+    )
     const afterMs = at === 0 ? restMs : ms
     if (!isMisheard) return [{ afterMs, text: right }]
     return [
