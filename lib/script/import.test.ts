@@ -140,6 +140,10 @@ test.each([
   ['Good morning, everyone, and thank you for coming.', 'Good morning, everyone, and thank you'],
   ['𨋢'.repeat(100), '𨋢'.repeat(40)],
   [`${' '.repeat(500)}Late`, 'Late'],
+  ['【開場】\n*(揮手)*\n\n大家好。', '大家好'],
+  ['【開箱】Sony 耳機\n大家好。', '【開箱】Sony 耳機'],
+  ['[Intro]\n', '[Intro]'],
+  ['```markdown\n![Logo](a.png)\n# [My __talk__](https://a.com)', 'My talk'],
   [' …\n', ''],
 ])('a title is offered from the first line with words: %#', (body, title) => {
   expect(titleFrom(body)).toBe(title)
