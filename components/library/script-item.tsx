@@ -6,6 +6,7 @@ import { Chip } from '@/components/ui/chip'
 import { ListItem } from '@/components/ui/list-item'
 import { useStrings } from '@/hooks/use-strings'
 import type { Script } from '@/lib/model'
+import { firstLineOf } from '@/lib/script/first-line'
 import { countCharacters } from '@/lib/script/limits'
 import { scripts } from '@/stores/library'
 import { useSettings } from '@/stores/settings'
@@ -38,7 +39,7 @@ export const ScriptItem = memo(function ScriptItem({
           {(isUnwritten || hasUnsavedText) && <Chip label={text.unsaved} />}
         </>
       }
-      detail={/\S.{0,80}/u.exec(body)?.[0]}
+      detail={firstLineOf(body)}
       note={`${text.characters(countCharacters(body))} · ${strings.formats[toSecond ? 'dateToSecond' : 'date'](updatedAt)}`}
       onPress={() => router.push({ pathname: '/editor', params: { id } })}
       onLongPress={() => onMenu(script)}

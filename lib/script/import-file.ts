@@ -1,12 +1,6 @@
 import { fromBackup, type Backup } from './backup'
-import {
-  cleanBody,
-  countCharacters,
-  fitTitle,
-  MAX_BODY_LENGTH,
-  MAX_IMPORT_BYTES,
-  titleFrom,
-} from './limits'
+import { titleFrom } from './first-line'
+import { cleanBody, countCharacters, fitTitle, MAX_BODY_LENGTH, MAX_IMPORT_BYTES } from './limits'
 import { baseNameOf, extensionOf, withoutStamp } from '@/lib/file-names'
 import { scriptSchema } from '@/lib/model'
 

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check'
+import { firstLineOf, titleFrom } from './first-line'
 import { fromBackup, toBackup } from './backup'
 import { readImport } from './import-file'
 import { missingFrom } from './import-merge'
-import { titleFrom } from './limits'
 import { DEFAULT_SETTINGS } from '@/lib/model'
 
 const TODAY = '2027-02-01T00:00:00.000Z'
@@ -147,4 +147,10 @@ test.each([
   [' …\n', ''],
 ])('a title is offered from the first line with words: %#', (body, title) => {
   expect(titleFrom(body)).toBe(title)
+})
+
+test('a script’s first line is shown without Markdown’s marks', () => {
+  expect(firstLineOf('---\n## 一段 **60 秒** 的講稿：2*3。\n大家好')).toBe(
+    '一段 60 秒 的講稿：2*3。'
+  )
 })

@@ -4,10 +4,6 @@ export const MAX_IMPORT_BYTES = 50e6
 
 export type FittedText = { text: string; wasCut: boolean }
 
-const OFFERED_TITLE_LENGTH = 40
-/** Lines that hold only a direction, a picture or a code fence. */
-const OPENING_DIRECTIONS =
-  /^(?:[\s*_]*(?:[[(（【［〔][^[\]()（）【】［］〔〕\n]*[\])）】］〕]|!\[.*\)|```\w*)[ *_]*\n)*/
 const SURROGATE_PAIR = /[\ud800-\udbff][\udc00-\udfff]/g
 
 /** A character is a Unicode code point, in every limit and counter. */
@@ -66,31 +62,8 @@ export function fitTitle(text: string): string {
   return titleError(text) === 'titleBlank' ? '' : cutToLength(text.trim(), MAX_TITLE_LENGTH).trim()
 }
 
-/**
- * A title made of the first line that has words, without Markdown's marks or a closing stop.
- * Directions such as 【開場】 open many scripts, and would give them all one name.
- */
-export function titleFrom(body: string): string {
-  const directions = OPENING_DIRECTIONS.exec(body.slice(0, 10 * OFFERED_TITLE_LENGTH))![0]
-  return firstLineOf(body.slice(directions.length)) || firstLineOf(body)
-}
-
 export function withSuffix(title: string, suffix: string): string {
   return cutToLength(title.trim(), MAX_TITLE_LENGTH - countCharacters(suffix)) + suffix
-}
-
-function firstLineOf(body: string): string {
-  const firstWord = body.search(/[\p{L}\p{N}]/u)
-  if (firstWord < 0) return ''
-  const start = Math.max(body.lastIndexOf('\n', firstWord) + 1, firstWord - OFFERED_TITLE_LENGTH)
-  const [line] = body.slice(start, start + 4 * OFFERED_TITLE_LENGTH).split('\n')
-  const plain = line
-    .replace(/\[([^\]]*)\]\([^)]*[./][^)]*\)/g, '$1')
-    .replace(/^[\s#>+-]+|[*`]|__/g, '')
-    .trim()
-  const cut = cutToLength(plain, OFFERED_TITLE_LENGTH)
-  const whole = /^[a-z]/i.test(plain.slice(cut.length)) ? cut.replace(/ [a-z'’]*$/i, '') : cut
-  return whole.replace(/[\s.,;:。，、；：]+$/, '')
 }
 
 function isLowSurrogate(text: string, at: number): boolean {
