@@ -138,3 +138,13 @@ for (const [size, colorScheme] of runs) {
     })
   })
 }
+
+test('every tab’s name is whole on a small phone on its side', async ({ app, page }) => {
+  await page.setViewportSize({ width: 568, height: 320 })
+  await app.open()
+  await expect(page.getByRole('tab')).toHaveCount(5)
+  const cutShort = await page
+    .locator('[role=tab] [dir=auto]')
+    .evaluateAll((names) => names.map((name) => name.scrollWidth > name.clientWidth))
+  expect(cutShort).toEqual(Array(5).fill(false))
+})

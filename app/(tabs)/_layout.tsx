@@ -22,6 +22,8 @@ const TABS = [
   { name: 'settings', title: 'settings', icon: Settings },
 ] as const
 const TAB_BAR_HEIGHT = 56
+/** In less, as on a small phone on its side, names beside their icons are cut short. */
+const WIDTH_FOR_NAMES_BESIDE = 700
 
 // The default on phones. Without it a browser paints a tab that was left, and lets keys reach it.
 if (Platform.OS === 'web') enableScreens()
@@ -40,6 +42,7 @@ export default function TabsLayout(): ReactElement {
       screenOptions={{
         headerTitleAlign: 'center',
         tabBarInactiveTintColor: mutedText,
+        tabBarLabelPosition: screen.width < WIDTH_FOR_NAMES_BESIDE ? 'below-icon' : 'beside-icon',
         tabBarStyle: [{ height }, isReading && whileReading],
         tabBarItemStyle: isReading && styles.hidden,
       }}>
