@@ -169,3 +169,20 @@ test('a clicker films two takes without a touch', async ({ app, page }) => {
   }
   await expect(app.button('Record')).toBeEnabled()
 })
+
+test('on a small phone on its side, the pace and Reopen camera are whole', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 568, height: 320 })
+  await app.open('/camera', { scripts: [{}], settings: { followMode: 'sentence' } })
+  await expect(page.getByRole('meter')).toBeVisible()
+  const overflow = (note) =>
+    note.scrollHeight - note.clientHeight + note.scrollWidth - note.clientWidth
+  expect(await app.text('At 220 characters a minute').evaluate(overflow)).toBe(0)
+  await record(app)
+  await filmedFor(app, 2)
+  await app.setVisible(false)
+  await app.setVisible(true)
+  await expect(app.button('Reopen camera')).toBeInViewport({ ratio: 1 })
+})

@@ -37,6 +37,8 @@ export function CameraOverlay({ onSettings }: { onSettings(): void }): ReactElem
   const mayHide = useStudio(
     ({ camera, countdown }) => (camera === 'opening' || camera === 'ready') && countdown === null
   )
+  // On a small phone the banner that says why needs the room.
+  const hasStopped = useStudio(({ cameraStop }) => cameraStop !== null)
   const [isFullScreen, setFullScreen] = useState(false)
   const { isHidden, show } = useHidingControls(isFullScreen && mayHide)
 
@@ -71,7 +73,7 @@ export function CameraOverlay({ onSettings }: { onSettings(): void }): ReactElem
       <ScrollView style={[styles.notices, { maxHeight: height * 0.4 }]}>
         <CameraNotice />
       </ScrollView>
-      {!isHidden && <PlaceButtons showsAtEnd />}
+      {!isHidden && !hasStopped && <PlaceButtons showsAtEnd />}
       {!isHidden && <CameraStatus />}
       {isWide ? (
         <Tally />

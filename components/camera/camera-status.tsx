@@ -9,6 +9,7 @@ import { useStrings } from '@/hooks/use-strings'
 import { clamp } from '@/lib/collections'
 import { formatCount } from '@/lib/format'
 import { DEFAULT_PACE } from '@/lib/reading/pace'
+import { BEATS_PER_WORD } from '@/lib/script/parse'
 import { PALETTES, SPACE, STAGE } from '@/lib/theme'
 import { useSettings } from '@/stores/settings'
 import { useReading, useStudio } from '@/stores/studio'
@@ -16,7 +17,6 @@ import { useReading, useStudio } from '@/stores/studio'
 /** Phones report nothing quieter. */
 const FLOOR_DB = -60
 const STEPS = 20
-const BEATS_PER_WORD = 1.5
 
 /** The microphone's level, the mode, and what is heard or what the running time goes by. */
 export function CameraStatus(): ReactElement {
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     paddingVertical: 3,
     paddingHorizontal: SPACE.md - 2,
-    borderRadius: 999,
+    borderRadius: SPACE.md,
     backgroundColor: STAGE.scrim,
     pointerEvents: 'none',
   },

@@ -2,7 +2,7 @@ import { router } from 'expo-router'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import Video from 'lucide-react-native/icons/video'
 import type { ReactElement, ReactNode } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 import { useTimes } from './use-times'
 import { Button } from '@/components/ui/button'
 import { Chip } from '@/components/ui/chip'
@@ -18,11 +18,14 @@ type Props = {
   onSettings(): void
 }
 
+const WIDTH_FOR_LABEL = 360
+
 export function PrompterHeader({ children, onSettings }: Props): ReactElement {
   const { prompter, modes } = useStrings()
   const mode = useReading((reading) => reading.mode)
   const isRunning = useReading((reading) => reading.state === 'running')
   const isDemo = useReading((reading) => reading.isDemo)
+  const isNarrow = useWindowDimensions().width < WIDTH_FOR_LABEL
   return (
     <Row style={styles.header}>
       <Clock />
@@ -38,7 +41,7 @@ export function PrompterHeader({ children, onSettings }: Props): ReactElement {
       />
       {!isDemo && (
         <Button
-          size={children ? 'icon' : 'regular'}
+          size={children || isNarrow ? 'icon' : 'regular'}
           icon={Video}
           label={prompter.camera}
           style={flex.shrink}

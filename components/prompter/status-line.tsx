@@ -15,7 +15,7 @@ export function StatusLine({ whenIdle }: { whenIdle: string }): ReactElement {
   const isBySentence = useReading((reading) => reading.mode === 'sentence')
   if (status !== null) {
     return (
-      <Text {...LINE} style={flex.shrink}>
+      <Text {...LINE} numberOfLines={3} style={flex.shrink}>
         {status}
       </Text>
     )
