@@ -6,6 +6,7 @@ const LINE_REACH = 160
 /** Lines that hold only a direction, a picture or a code fence. */
 const OPENING_DIRECTIONS =
   /^(?:[\s*_]*(?:[[(（【［〔][^[\]()（）【】［］〔〕\n]*[\])）】］〕]|!\[.*\)|```\w*)[ *_]*\n)*/
+const CLOSING_DIRECTION = /(?<=[。！？.!?])\s*[[(（【［].*/
 
 /**
  * The start of the first line that has words, without Markdown's marks. Directions such as 【開場】
@@ -18,7 +19,7 @@ export function firstLineOf(body: string): string {
 
 /** A title made of the first line, cut between words and without a closing stop. */
 export function titleFrom(body: string): string {
-  const line = firstLineOf(body)
+  const line = firstLineOf(body).replace(CLOSING_DIRECTION, '')
   const cut = cutToLength(line, OFFERED_TITLE_LENGTH)
   const whole = /^[a-z]/i.test(line.slice(cut.length)) ? cut.replace(/ [a-z'’]*$/i, '') : cut
   return whole.replace(/[\s.,;:。，、；：]+$/, '')

@@ -142,6 +142,8 @@ test.each([
   [`${' '.repeat(500)}Late`, 'Late'],
   ['【開場】\n*(揮手)*\n\n大家好。', '大家好'],
   ['【開箱】Sony 耳機\n大家好。', '【開箱】Sony 耳機'],
+  ['歡迎收睇！（揮手）', '歡迎收睇！'],
+  ['Tea (part 2)', 'Tea (part 2)'],
   ['[Intro]\n', '[Intro]'],
   ['```markdown\n![Logo](a.png)\n# [My __talk__](https://a.com)', 'My talk'],
   [' …\n', ''],
