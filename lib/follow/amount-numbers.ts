@@ -2,11 +2,11 @@ import { toWords } from 'number-to-words'
 import { spellChinese } from './chinese-numbers'
 import { spellEnglish } from './english-numbers'
 
-/** `unit` is a currency's sign, "%", "th" for an ordinal, "s" for a decade, or nothing. */
+/** `unit` is a currency's sign, "%", "°", "°C", "°F", "th" for an ordinal, "s" for a decade, or nothing. */
 type Amount = { whole: string; fraction: string; scale: number; unit: string }
 
 export const AMOUNT =
-  /(?:(\b(?:HK|NT|US)\$|\b(?:HKD|NTD|TWD|USD|RMB)|[$£€¥]) ?)?(\d{1,3}(?:,\d{3})+|\d+)(?:\.(\d+))?(?:([kKMmB]|bn| (?:thousand|[mb]illion))\b| ?([萬万億亿]))?( ?%|(?:st|nd|rd|th|['’]?s)\b)?/g
+  /(?:(\b(?:HK|NT|US)\$|\b(?:HKD|NTD|TWD|USD|RMB)|[$£€¥]) ?)?(\d{1,3}(?:,\d{3})+|\d+)(?:\.(\d+))?(?:([kKMmB]|bn| (?:thousand|[mb]illion))\b| ?([萬万億亿]))?( ?(?:%|[℃℉]|°(?:[CF]\b)?)|(?:st|nd|rd|th|['’]?s)\b)?/g
 
 /** Longer numbers are read digit by digit, which needs no other wording. */
 const MAX_DIGITS = 12
@@ -47,12 +47,21 @@ const CURRENCIES: Record<string, Currency | undefined> = {
   },
 }
 
+const TEMPERATURES: Record<string, { english: string; chinese: string } | undefined> = {
+  '°': { english: '', chinese: '' },
+  '°C': { english: 'celsius', chinese: '攝氏' },
+  '°F': { english: 'fahrenheit', chinese: '華氏' },
+}
+
 export function amountOf(match: string[]): Amount | null {
   const [, sign, digits, fraction = '', latinScale, hanScale, suffix = ''] = match
   const whole = digits.replace(/,/g, '')
   if (whole.length > MAX_DIGITS || fraction.length > MAX_DIGITS) return null
   const scale = SCALES[hanScale ?? latinScale?.trim()[0].toLowerCase()] ?? 1
-  const ending = suffix.replace(/[ '’]/, '').replace(/st|nd|rd/, 'th')
+  const ending = suffix
+    .normalize('NFKC')
+    .replace(/[ '’]/, '')
+    .replace(/st|nd|rd/, 'th')
   return { whole, fraction, scale, unit: SIGNS[sign] ?? sign ?? ending }
 }
 
@@ -70,6 +79,8 @@ export function sayAmountInEnglish(amount: Amount): string[] {
     if (value * 2 === scale) numbers.push(`half a ${name}`)
   }
   if (unit === '%') return joined(numbers, ['', 'percent'])
+  const temperature = TEMPERATURES[unit]
+  if (temperature) return joined(numbers, ['', 'degrees'], ['', temperature.english])
   const currency = CURRENCIES[unit]
   if (!currency) return numbers
 
@@ -102,7 +113,10 @@ export function sayAmountInChinese(amount: Amount): string[] {
       ...numbers,
       ...joined(['百分之'], numbers),
       ...joined(numbers, ['percent', '個percent', '趴']),
+      ...(fraction ? [] : inTenths(whole)),
     ]
+  const temperature = TEMPERATURES[unit]
+  if (temperature) return joined(['', temperature.chinese], numbers, ['度'])
   const currency = CURRENCIES[unit]
   if (!currency) return numbers
 
@@ -125,6 +139,14 @@ export function joined(...lists: string[][]): string[] {
   return lists.reduce((heads, tails) =>
     [...new Set(heads)].flatMap((head) => [...new Set(tails)].map((tail) => `${head} ${tail}`))
   )
+}
+
+/** 30% is 三成, and 35% is 三成五 or 三成半. */
+function inTenths(percent: string): string[] {
+  if (!/^[1-9]\d$/.test(percent)) return []
+  const [tenths, rest] = percent
+  const rests = rest === '0' ? [''] : rest === '5' ? [rest, '半'] : [rest]
+  return joined([tenths, ...spellChinese(Number(tenths))], ['成'], rests)
 }
 
 function decimalsInEnglish(wholes: string[], fraction: string): string[] {

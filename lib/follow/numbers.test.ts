@@ -76,6 +76,11 @@ test.each([
   ['zh-TW', 'NT$2,500', '兩千五百塊|新台幣兩千五百元|2500元'],
   ['zh-TW', '2027/1/5', '二零二七年一月五號|2027年1月5日'],
   ['zh-TW', '15%', '百分之十五|十五趴'],
+  ['zh-HK', '30%', '三成|3成'],
+  ['zh-HK', '25%', '兩成半|兩成五'],
+  ['zh-HK', '28℃', '廿八度|攝氏28度'],
+  ['en-US', '180°C', '180 degrees|one eighty degrees Celsius'],
+  ['en-US', '90°', 'ninety degrees'],
   ['zh-TW', '千', '1,000'],
   ['zh-TW', '萬', '10000'],
 ])('in %s, all of %s may be heard as %s', (locale, written, heard) => {
