@@ -87,7 +87,7 @@ function nextToSay(script: ParsedScript, position: number, view: number): number
   const { tokens, optional, requiredEnd, sentences, sentenceAt } = script
   const end = tokens[position]?.end
   const [span] = spansWithin(optional, { start: view - 1, end: view })
-  if (span && end <= span.end) return position
+  if (span && offsetAt(script, position) > span.start && end <= span.end) return position
   if (position >= requiredEnd) return Math.max(0, position - 1)
   const first = skipOptional(script, sentences[sentenceAt[position]].from)
   const required = skipOptional(script, position)

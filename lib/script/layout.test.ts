@@ -119,6 +119,12 @@ describe('framing', () => {
     expect(screen('甲乙丙丁戊|。庚辛壬癸子丑寅卯辰巳')).toBe('甲乙丙丁/戊。庚辛/壬癸子丑')
   })
 
+  test('at a sentence that opens with a bold label, the line to read is the first spoken one', () => {
+    expect(screen('**|主持人：**甲乙丙丁戊己庚辛', { size: { rows: 2, rowsAbove: 0 } })).toBe(
+      '甲乙丙丁/戊己庚辛'
+    )
+  })
+
   test('going back scrolls only when the words are off screen', () => {
     expect(screen('甲乙丙丁戊|己庚辛壬癸子丑寅卯辰巳', { top: 1 })).toBe(
       '戊己庚辛/壬癸子丑/寅卯辰巳'
