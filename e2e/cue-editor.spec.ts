@@ -166,6 +166,7 @@ test('3,000 cues scroll to their end at once, and an edit there outlasts a reloa
   }
   await scrollToEnd(3000)
   await app.tap('Merge with next: Cue 2999')
+  await expect(app.text('The cue is now longer than 42 characters.')).toBeVisible()
   await expect.poll(async () => (await app.stored('draft'))[0].isEdited).toBe(true)
   await page.reload()
   await scrollToEnd(2999)
