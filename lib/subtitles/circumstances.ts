@@ -17,16 +17,14 @@ export function weighCircumstances(hearing: Hearing, gap: Gap, positions: number
   // A Chinese recogniser often writes an English word in characters that are little like it.
   const words = language.locale === 'en-US' ? [] : positions.filter((at) => units[at].isWord)
   const foreign = words.length * 2 >= positions.length ? WEIGHTS.foreign * words.length : 0
-  if (unheard < 0) return foreign
-  if (unheard === 0) return foreign + WEIGHTS.sameLength
+  if (unheard <= 0) return foreign
 
   const edges = [...positions, gap.to!].map((at) => edgeAt(script, at))
   const stops = edges.filter((edge) => edge === SENTENCE_EDGE).length
   const commas = edges.filter((edge) => edge === CLAUSE_EDGE).length
   if (stops + commas > 1 && unheard === positions.length) return -Infinity
   // Recognisers clip the first and last words of a sentence more than others.
-  const atEdge = gap.heardTo > gap.heardFrom ? WEIGHTS.clippedWithMisheard : WEIGHTS.clipped
-  const clipped = stops === 1 ? atEdge : 0
+  const clipped = stops === 1 ? WEIGHTS.clipped : 0
   return clipped + weighTime(hearing, gap, unheard, stops * STOP_MS + commas * COMMA_MS)
 }
 

@@ -93,6 +93,7 @@ export class Delay {
     const [floor, peak] = [sorted[sorted.length >> 5], sorted[sorted.length - 3]]
     if (!(peak - floor >= LEAST_RANGE_DB)) return
     const threshold = peak - Math.min(SPEECH_RANGE_DB, (peak - floor) / 2)
+    const quietFrom = times[0] - (levels[0] < threshold ? LEAST_QUIET_MS : 0)
     for (let at = Math.max(1, scanned); at < levels.length; at++) {
       if (levels[at] < threshold) continue
       // A level tells of the time since the one before it.
@@ -101,7 +102,7 @@ export class Delay {
       this.sound.endMs = times[at]
       const { startMs, endMs } = this.sound
       if (endMs - startMs < LEAST_SOUND_MS) continue
-      const quietMs = startMs - Math.max(this.spokenUntil, times[0])
+      const quietMs = startMs - Math.max(this.spokenUntil, quietFrom)
       if (quietMs >= LEAST_QUIET_MS) this.onsets.push({ atMs: startMs, quietMs })
       this.spokenUntil = endMs
     }

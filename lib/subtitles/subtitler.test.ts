@@ -11,7 +11,7 @@ const WORDS = /\||\s*(?:\p{Script=Han}|[^\p{Script=Han}\s|]+)/gu
 function read(
   script,
   utterances,
-  { delayMs = 500, levels = false, partials = true, pace = 240 } = {}
+  { delayMs = 500, levels = false, levelsFrom = 0, partials = true, pace = 240 } = {}
 ) {
   const locale = /\p{Script=Han}/u.test(script) ? 'zh-HK' : 'en-US'
   const events = []
@@ -30,7 +30,7 @@ function read(
     events.push({ atMs: clock + delayMs + 300, text, isFinal: true })
     clock += 1500
   }
-  for (let atMs = 0; levels && atMs < clock; atMs += 100) {
+  for (let atMs = levelsFrom; levels && atMs < clock; atMs += 100) {
     const isLoud = words.some(({ startMs, endMs }) => startMs < atMs && endMs > atMs - 100)
     events.push({ atMs, level: (isLoud ? -22 : -55) + ((atMs / 100) % 5) })
   }
@@ -207,6 +207,12 @@ test('with levels, cues start with the sound at any delay and pace, from finals 
       }
     )
   )
+})
+
+test('a cue from before the first level is timed again once the delay is known', () => {
+  const options = { delayMs: 1100, levels: true, levelsFrom: 2500 }
+  const { cues, words } = read(SHOW, ['大家好歡迎收睇今集開箱', '今日我哋會試一部新相機'], options)
+  expect(Math.abs(cues[0].startMs - words[0].startMs)).toBeLessThan(100)
 })
 
 test('a late revision replaces the words of an utterance that a pause has closed', () => {

@@ -43,6 +43,8 @@ const CHECKPOINT_MS = 4000
 /** The newest words wait, since the recogniser often takes them back. */
 const UNSURE_MS = 700
 const KEPT_STEPS = 64
+const EARLY_STEPS = 8
+const RETIME_MS = 100
 
 /** Makes cues of the speech that the reading session has just aligned. */
 export class Subtitler {
@@ -96,6 +98,16 @@ export class Subtitler {
     const step = this.extend(open, event, session, event.arrivals.length)
     this.steps = [...this.steps.slice(-KEPT_STEPS), step]
     this.closed = step.after
+    // The first cues may have been timed before the delay could be learnt.
+    const [{ spelling }] = this.steps[0].pieces
+    if (
+      this.steps.length <= EARLY_STEPS &&
+      Math.abs(spelling.delayMs - this.delay.ms) > RETIME_MS
+    ) {
+      for (const piece of this.steps.flatMap(({ pieces }) => pieces))
+        piece.spelling.delayMs = this.delay.ms
+      this.replayFrom(0)
+    }
   }
 
   private begin(id: number): Step {
@@ -136,7 +148,11 @@ export class Subtitler {
     const speech = this.speechOf(event, session, alignment, whole, step.afterMs)
     // The follower's matches for later speech count the old tokens, so they may not reach back here.
     step.pieces = [{ ...speech, isCommand: step.pieces[0].isCommand, isSettled: true }]
-    this.closed = step.before
+    this.replayFrom(at)
+  }
+
+  private replayFrom(at: number): void {
+    this.closed = this.steps[at].before
     for (const later of this.steps.slice(at)) {
       later.before = this.closed
       for (const piece of later.pieces) this.closed = advance(this.closed, piece, this.delay)
