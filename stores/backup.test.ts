@@ -7,8 +7,6 @@ import { launch } from '@/test/launch'
 import { storage } from '@/test/mocks/async-storage'
 import { disk } from '@/test/mocks/expo-file-system'
 
-jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }))
-
 /** As the library does it: a copy in the cache under a name of its own, or no assets at all. */
 function choose(files) {
   const assets = Object.entries(files).map(([name, text], at) => {

@@ -38,7 +38,7 @@ export function cameraActions({ stores, log }: StudioParts, crew: Crew): CameraA
     leaveCamera(): void {
       prompter.cancelStart()
       void filming.stop('interrupted')
-      camera.close()
+      camera.leave()
       reading.pause()
     },
     record(): void {

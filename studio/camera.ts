@@ -11,6 +11,7 @@ const READY_TIMEOUT_MS = 8000
 export class Camera {
   handle: CameraHandle | null = null
   private status: StudioSnapshot['camera'] = 'closed'
+  private isLeft = true
   private lease: Lease | null = null
   private opening?: AbortController
   private timeout?: ReturnType<typeof setTimeout>
@@ -29,6 +30,7 @@ export class Camera {
     const { stores } = this.parts
     this.opening?.abort()
     const { signal } = (this.opening = new AbortController())
+    this.isLeft = false
     this.enter('preparing')
     // A browser that goes offline during the take must still be able to check it.
     this.parts.loadMedia().catch((cause) => this.parts.log.error('media', cause))
@@ -49,9 +51,16 @@ export class Camera {
     this.lease = null
   }
 
-  /** Says why a closed camera closed, unless it is being opened again. */
+  leave(): void {
+    this.isLeft = true
+    this.close()
+  }
+
+  /** Says why a closed camera closed, wherever the user is, unless it is being opened again. */
   explain(cameraStop: CameraStop): void {
-    if (this.status === 'closed') this.parts.stores.showStudio({ cameraStop })
+    const { showStudio, showToast, currentStrings } = this.parts.stores
+    if (this.isLeft) showToast(currentStrings().camera.stops[cameraStop])
+    else if (this.status === 'closed') showStudio({ cameraStop })
   }
 
   onMounted(): void {

@@ -59,6 +59,13 @@ test('the background saves a segment, and reopening goes on from its sentence', 
   expect(reading()).toMatchObject({ sentenceIndex: 1, cursor: 7 })
 })
 
+test('leaving in mid-take says that the segment is saved', async () => {
+  await film()
+  app.leaveCamera()
+  await pass(1000)
+  expect([app.toasts, takeFiles().length]).toEqual([['Recording stopped — segment saved'], 1])
+})
+
 test('Control Centre pauses the reading but not the video', async () => {
   await film()
   setAppState('inactive')

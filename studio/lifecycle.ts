@@ -31,6 +31,9 @@ export class Lifecycle {
     const sources = [scripts.useItems, terms.useItems, useSettings, usePermissions]
     this.subscriptions = [
       ...sources.map((source) => source.subscribe(() => reading.sync())),
+      useSettings.subscribe(({ locale }, before) => {
+        if (locale !== before.locale) prompter.onLanguageChanged()
+      }),
       useStudio.subscribe(({ reading: { state }, recording }, before) => {
         if (state !== before.reading.state) log.note('reading', state)
         else if (recording === before.recording || before.recording !== 'reference') return

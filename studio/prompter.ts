@@ -12,6 +12,7 @@ type Crew = { microphone: Microphone; reading: Reading; reference: ReferenceReco
 /** What surrounds a reading: the steps before it starts, and the corrections offered after it. */
 export class Prompter {
   private starting: AbortController | null = null
+  private languageNotice: string | null = null
   private languageFittedTo: ParsedScript | null = null
 
   constructor(
@@ -65,7 +66,12 @@ export class Prompter {
     if (locale === settings.locale) return
     const strings = stores.currentStrings()
     stores.changeSettings({ locale })
-    stores.showToast(strings.prompter.languageSwitched(strings.locales[locale]))
+    this.languageNotice = strings.prompter.languageSwitched(strings.locales[locale])
+    stores.showToast(this.languageNotice)
+  }
+
+  onLanguageChanged(): void {
+    if (this.languageNotice) this.parts.stores.dismissToast(this.languageNotice)
   }
 
   /** While a recording goes on, the reader may still redo the last line, so nothing is offered. */

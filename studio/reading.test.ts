@@ -1,6 +1,13 @@
 import { Platform } from 'react-native'
 import { runningTime } from '@/lib/reading/running-time'
-import { changeSettings, drafts, saveScript, setCurrentScript, useSettings } from '@/stores'
+import {
+  changeSettings,
+  drafts,
+  saveScript,
+  setCurrentScript,
+  useNotices,
+  useSettings,
+} from '@/stores'
 import { log } from '@/stores/log'
 import { pass } from '@/test/clock'
 import { launch, live } from '@/test/launch'
@@ -158,6 +165,7 @@ describe('the language', () => {
     changeSettings({ locale: 'zh-HK' })
     app.openPrompter()
     expect(reading()).toMatchObject({ locale: 'zh-HK', scrollCpm: 800 })
+    expect(useNotices.getState().toast).toBeNull()
   })
 })
 
@@ -177,6 +185,11 @@ test('the running time goes by the reader’s own pace once there is one', async
   await launch()
   expect([before.basis, estimate().basis]).toEqual(['default-pace', 'own-pace'])
   expect(estimate().ms / before.ms).toBeCloseTo(220 / 150, 1)
+})
+
+test('the heard line shows where it is cut', async () => {
+  await read('售價3299蚊今日上地理堂請打開')
+  expect(live().heard).toBe('…99蚊今日上地理堂請打開')
 })
 
 test('a deaf recogniser is restarted once, and then fixed scroll is offered', async () => {

@@ -155,8 +155,7 @@ export class Reading {
   private hear(event: SpeechEvent, session: ReadingSession): void {
     if (session !== this.session) return
     this.cues.hear(event, session, this.microphone.recording === 'video')
-    const length = HEARD_LENGTH[this.view.locale]
-    const heard = [...event.text.slice(-2 * length)].slice(-length).join('')
+    const heard = endOf(event.text, HEARD_LENGTH[this.view.locale])
     this.publishRead(session, event.type === 'revision' ? {} : { heard })
   }
 
@@ -198,4 +197,10 @@ export class Reading {
     )
     if (!isSame) this.memory.note(this.view)
   }
+}
+
+/** A word or a number that is cut into would look misheard, so a cut is shown. */
+function endOf(text: string, length: number): string {
+  const end = [...text.slice(-2 * length)].slice(-length).join('')
+  return end === text ? text : `…${end}`
 }

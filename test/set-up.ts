@@ -23,6 +23,7 @@ const LIBRARIES = {
     activateKeepAwakeAsync: async () => {},
     deactivateKeepAwake: async () => {},
   },
+  'expo-document-picker': { getDocumentAsync: jest.fn() },
   'expo-crypto': { randomUUID: jest.requireActual('node:crypto').randomUUID },
 }
 for (const [name, mock] of Object.entries(LIBRARIES)) jest.doMock(name, () => mock)
