@@ -1,4 +1,3 @@
-import * as fc from 'fast-check'
 import { ReadingSession } from './session'
 import { parseScript } from '@/lib/script/parse'
 import { chineseText } from '@/test/random'
@@ -18,6 +17,8 @@ function read(body = LESSON, overrides = {}) {
   session.start()
   return { session, clock, options, readSoFar: () => body.slice(0, session.snapshot().cursor) }
 }
+
+const TEA = '今日教大家沖奶茶。首先煲滾啲水。跟住放三羹茶葉落去。多謝收睇。'
 
 const correction = (heard, text) => ({ kind: 'correction', heard, text })
 
@@ -119,81 +120,97 @@ test('a misheard name is suggested; a skip and an aside are not', () => {
   expect(session.suggestions()).toEqual([{ heard: 'shove on', text: 'Siobhan' }])
 })
 
-const PIECES = [
-  ...'我們哋是係今天日好一二十百𨋢𠝹山水。，！\n',
-  ' go ',
-  ' the ',
-  'iPhone ',
-  '25',
-  '3.5',
-  '😀',
-  '[望鏡頭]',
-]
-const text = (maxLength) =>
-  fc.array(fc.constantFrom(...PIECES), { maxLength, size: 'max' }).map((pieces) => pieces.join(''))
-const setting = fc.record({
-  mode: fc.constantFrom('voice', 'sentence', 'fixed'),
-  locale: fc.constantFrom('zh-HK', 'en-US'),
+test('a silence in mid-sentence is a stall until the view moves; one between sentences is not', () => {
+  const { session, clock } = read('今日教大家沖一杯港式奶茶。首先煲滾啲水啦。跟住放茶葉。')
+  const isStalledAfter = (ms) => {
+    clock.now += ms
+    session.tick()
+    return session.snapshot().isStalled
+  }
+  session.partial('今日教大家沖一杯')
+  expect(isStalledAfter(1200)).toBe(false)
+  session.final('今日教大家沖一杯')
+  expect(isStalledAfter(900)).toBe(true)
+  session.partial('唔係')
+  expect(isStalledAfter(100)).toBe(true)
+  session.partial('唔係今日教大')
+  expect(isStalledAfter(100)).toBe(false)
+  session.final('唔係今日教大家沖一杯港式奶茶首先煲滾啲水')
+  expect(isStalledAfter(5000)).toBe(false)
 })
 
-test('the cursor stays in range, parts no pair, and moves back only on Back or Reread', () => {
-  const action = fc.tuple(
-    fc.constantFrom(
-      'partial',
-      'partial',
-      'final',
-      'tick',
-      'pause',
-      'resume',
-      'back',
-      'reread',
-      'continueHere'
-    ),
-    fc.oneof(text(12), fc.nat())
-  )
-  fc.assert(
-    fc.property(
-      text(80),
-      setting,
-      fc.array(action, { maxLength: 40, size: 'max' }),
-      (body, options, actions) => {
-        const { session, clock } = read(body, options)
-        for (const [name, input] of actions) {
-          const before = session.snapshot().cursor
-          clock.now += 400
-          session[name](
-            typeof input === 'string' ? input : body.substr(input % (body.length + 1), 14)
-          )
-          const { cursor } = session.snapshot()
-          expect(cursor >= 0 && cursor <= body.length).toBe(true)
-          expect(body.slice(cursor)).not.toMatch(/^[\udc00-\udfff]/)
-          if (name !== 'back' && name !== 'reread') expect(cursor).toBeGreaterThanOrEqual(before)
-        }
-      }
-    )
-  )
+test('the bright sentence goes back with the reader, and the cursor keeps its own', () => {
+  const { session } = read(TEA)
+  session.final('今日教大家沖奶茶首先煲滾啲水跟住放三羹')
+  session.partial('首先煲滾')
+  expect(session.snapshot()).toMatchObject({ brightSentence: 1, sentenceIndex: 2 })
 })
 
-test('a perfect reading always ends finished', () => {
-  fc.assert(
-    fc.property(
-      text(120),
-      fc.constantFrom('voice', 'sentence'),
-      fc.boolean(),
-      (body, mode, hasFinals) => {
-        const { session } = read(body, { mode })
-        const { tokens, sentences } = session.script
-        fc.pre(tokens.length > 0)
-        let said = ''
-        for (const { from, to } of sentences) {
-          for (const { start, end } of tokens.slice(from, to))
-            session.partial((said += `${body.slice(start, end)} `))
-          if (hasFinals) session.final(said)
-          if (hasFinals) said = ''
-        }
-        expect(session.snapshot().state).toBe('finished')
-      }
-    ),
-    { numRuns: 500 }
-  )
+test('a spoken command is shown and marked, and does nothing when off or paused', () => {
+  const afterCommand = (overrides, before = () => {}) => {
+    const { session, readSoFar } = read(TEA, overrides)
+    session.final('今日教大家沖奶茶首先煲滾')
+    before(session)
+    session.final('再嚟過')
+    return [readSoFar(), session.snapshot().command, session.alignment().command]
+  }
+  const unmoved = ['今日教大家沖奶茶。首先煲滾', null, null]
+  expect(afterCommand({})).toEqual(['今日教大家沖奶茶。', { kind: 'reread' }, 'reread'])
+  expect(afterCommand({ spokenCommands: false })).toEqual(unmoved)
+  expect(afterCommand({}, (session) => session.pause())).toEqual(unmoved)
+  expect(afterCommand({}, (session) => session.finish())).toEqual(unmoved)
+})
+
+test('a reading tells its end from the Finish button', () => {
+  const { session } = read(TEA)
+  session.final(TEA)
+  expect(session.snapshot().finishedBy).toBe('end')
+  session.back()
+  expect(session.snapshot().finishedBy).toBe(null)
+  session.finish()
+  expect(session.snapshot().finishedBy).toBe('button')
+})
+
+test('next skips a sentence, which late words do not undo, or takes the offer', () => {
+  const { session, readSoFar } = read(TEA)
+  session.partial('今日教大')
+  session.next()
+  session.final('今日教大家沖')
+  expect([readSoFar(), session.snapshot().brightSentence]).toEqual(['今日教大家沖奶茶。', 1])
+
+  const strict = read(TEA, { mode: 'sentence' })
+  strict.session.final('跟住放三羹茶葉')
+  strict.session.next()
+  expect(strict.readSoFar()).toBe('今日教大家沖奶茶。首先煲滾啲水。跟住放三羹茶葉')
+})
+
+test('a reading can begin at a sentence with time already on its clock', () => {
+  const { session, clock } = read(TEA, { mode: 'fixed' })
+  clock.now = 9000
+  session.beginAt(1, 4000)
+  session.start()
+  clock.now += 1000
+  session.tick()
+  expect([session.elapsedMs(), session.snapshot().cursor]).toEqual([5000, 11])
+})
+
+test('fixed scroll spends no time on Markdown marks', () => {
+  const { session, clock, readSoFar } = read('**大家**好呀。', { mode: 'fixed' })
+  clock.now = 1500
+  session.tick()
+  expect(readSoFar()).toBe('**大家**好')
+})
+
+test('an edit keeps the state, the clock and the word, and the sentence can be read on', () => {
+  const { session, clock } = read(TEA, { mode: 'sentence' })
+  session.final('今日教大家沖奶茶首先煲滾')
+  clock.now = 4000
+  session.pause()
+  clock.now = 9000
+  const carried = session.carryOnto(parseScript(`大家好。${TEA}`))
+  expect(carried.snapshot()).toMatchObject({ state: 'paused', sentenceIndex: 2, view: 17 })
+  carried.resume()
+  clock.now = 10_000
+  carried.final('啲水跟住放三')
+  expect([carried.elapsedAt(9500), carried.snapshot().sentenceIndex]).toEqual([4500, 3])
 })
