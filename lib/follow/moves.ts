@@ -100,8 +100,9 @@ function readOn(link: Link, unmatched: number, passed: number): number {
 /** A whole stretch misheard: all that tells is that about as much was said as was passed. */
 function readOnGarbled(unmatched: number, passed: number): number {
   if (unmatched === 0 || passed === 0) return Infinity
-  const drift = Math.abs(unmatched - passed) / Math.sqrt(Math.min(unmatched, passed))
-  return TUNING.aside + TUNING.garbled + TUNING.drift * drift
+  const spread = Math.sqrt(Math.min(unmatched, passed))
+  const drift = Math.abs(unmatched - passed) / spread
+  return TUNING.aside + TUNING.garbled * spread + TUNING.drift * drift
 }
 
 /** Words that are not in the script, and then on from the same place. */

@@ -20,8 +20,8 @@ export const TUNING = {
   misheard: 1.1,
   inserted: 0.482,
   dropped: 1.46,
-  /** A long misheard stretch costs this beyond an aside, and more as the two lengths differ. */
-  garbled: 2.91,
+  /** Beyond an aside, a misheard stretch pays for the root of its length, and as the two lengths differ. */
+  garbled: 1.4,
   drift: 0.825,
 
   /** Slips cost less for a reader who keeps making them, such as one who paraphrases. */
