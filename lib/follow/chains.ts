@@ -14,6 +14,7 @@ const BEAM_MARGIN = 9
 const REACH = 6
 const MAX_SUPPORT = 8
 const MAX_SLIP = 2
+const STRAYS_PER_PROOF = 1.5
 
 /** Joins each match to the link that explains it best, and keeps the likeliest, best first. */
 export function extendChains(
@@ -95,7 +96,8 @@ function linkAfter(
   )
   const slips = Math.min(unmatched + (match.kind === 'near' ? 1 : 0), MAX_SLIP)
   const heard = Math.min(STRAY_TOKENS, previous.strays + unmatched, gap.sincePause)
-  const strays = match.kind === 'near' ? heard + match.length : Math.max(0, heard - 1.5 * confirmed)
+  const strays =
+    match.kind === 'near' ? heard + match.length : Math.max(0, heard - STRAYS_PER_PROOF * confirmed)
   const size = sizeBefore[match.to] - sizeBefore[match.from]
   const { looseness, samples } = previous
   const step = Math.max(TUNING.leniencyRate, 1 / (samples + TUNING.firstSamples))
@@ -121,9 +123,7 @@ function linkAfter(
 /** Links that wait out an aside lose no more odds, and would fill the beam for good. */
 function thinOut(links: Link[]): Link[] {
   let count = 0
-  return links.filter(
-    ({ score, odds }) => score - odds < TUNING.aside * 0.99 || ++count <= BEAM_WAITING
-  )
+  return links.filter(({ score, odds }) => odds > score - TUNING.aside || ++count <= BEAM_WAITING)
 }
 
 function byOdds(a: Link, b: Link): number {

@@ -20,7 +20,7 @@ export const TUNING = {
   misheard: 0.896,
   inserted: 0.498,
   dropped: 1.6,
-  /** Beyond an aside, a misheard stretch pays for the root of its length, and as the two lengths differ. */
+  /** A misheard stretch pays as an aside, for the root of its length, and as the lengths differ. */
   garbled: 1.34,
   drift: 0.77,
 
