@@ -21,5 +21,7 @@ export async function loadStores(): Promise<void> {
     ...[scripts, unsavedScripts, progress, terms, drafts, takes].map((list) => list.load()),
   ])
   const unreadable = counts.reduce((sum, count) => sum + count)
-  if (unreadable > 0) showError(currentStrings().errors.unreadable(unreadable))
+  if (unreadable === 0) return
+  log.note('storage', `unreadable records, by store: ${counts.join(' ')}`)
+  showError(currentStrings().errors.unreadable(unreadable))
 }

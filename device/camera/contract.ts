@@ -1,7 +1,7 @@
 export const VIDEO_BITS_PER_SECOND = 10_000_000
 
 /** Only a browser tells these. */
-export type RecordingListener = { onFirstFrame(): void; onSoundLost(): void }
+type RecordingListener = { onFirstFrame(): void; onSoundLost(): void }
 
 export type CameraHandle = {
   /**

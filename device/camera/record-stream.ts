@@ -3,7 +3,7 @@ import { WriteRefused } from './contract'
 import type { Folder } from '@/device/files/contract'
 import { files } from '@/device/files/files'
 
-export type StreamFormat = MediaRecorderOptions & { extension: string; mimeType: string }
+type StreamFormat = MediaRecorderOptions & { extension: string; mimeType: string }
 
 /** `done` settles once the last of the file is stored, whatever ended the recording. */
 export type StreamRecording = { name: string; stop(): void; done: Promise<void> }

@@ -6,7 +6,7 @@ import type { FileRef, Files, Folder } from './contract'
 
 export const files: Files = {
   // `Paths.availableDiskSpace` leaves out the gigabytes that iOS would purge for a recording.
-  freeBytes: () => getFreeDiskStorageAsync().catch(() => null),
+  freeBytes: () => getFreeDiskStorageAsync(),
 
   list: async (folder) =>
     directoryOf(folder)

@@ -1,9 +1,9 @@
 import { z } from 'zod'
 
 export const LOCALES = ['zh-HK', 'zh-TW', 'en-US'] as const
-export const LANGUAGES = ['en', 'zh-HK', 'zh-TW'] as const
-export const FOLLOW_MODES = ['voice', 'sentence', 'fixed'] as const
-export const COUNTDOWNS = [0, 3, 10] as const
+const LANGUAGES = ['en', 'zh-HK', 'zh-TW'] as const
+const FOLLOW_MODES = ['voice', 'sentence', 'fixed'] as const
+const COUNTDOWNS = [0, 3, 10] as const
 
 export const RANGES = {
   fontSize: { min: 18, max: 96, step: 2 },
@@ -22,7 +22,7 @@ export const settingsSchema = z.object({
   currentScriptId: z.string().nullable(),
   fontSize: ranged('fontSize'),
   lineSpacing: ranged('lineSpacing'),
-  /** The share of the script view's width that the text takes. */
+  /** The fraction of the script view's width that the text takes. */
   textWidth: ranged('textWidth'),
   scrollCpm: ranged('scrollCpm'),
   englishScrollCpm: ranged('englishScrollCpm'),

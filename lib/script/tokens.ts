@@ -34,7 +34,7 @@ export function normalize(text: string): string {
   return joinKeys(tokenize(text))
 }
 
-export function joinKeys(tokens: readonly Token[]): string {
+function joinKeys(tokens: readonly Token[]): string {
   return tokens.map((token) => token.key).join('')
 }
 

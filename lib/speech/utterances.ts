@@ -10,7 +10,7 @@ import { changedTail, type Transcript } from './transcript'
 import { countBelow } from '@/lib/collections'
 import type { Token } from '@/lib/script/tokens'
 
-export type Utterance = {
+type Utterance = {
   /** A partial, its final and its revisions share one id. */
   id: number
   text: string

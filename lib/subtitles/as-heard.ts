@@ -7,7 +7,7 @@ import { applyMends, type Corrections } from '@/lib/terms/corrections'
 const CONTEXT = 60
 const SAMPLE = 2000
 /** A Traditional script may hold a stray Simplified character; a Simplified one has one in four. */
-const STRAY_SHARE = 0.05
+const STRAY_FRACTION = 0.05
 const HAN = /\p{Script=Han}/gu
 
 const traditional = new WeakMap<ParsedScript, boolean>()
@@ -36,7 +36,7 @@ function isTraditional(script: ParsedScript): boolean {
   let known = traditional.get(script)
   if (known === undefined) {
     const sample = script.shown.slice(0, SAMPLE)
-    known = countSimplified(sample) <= STRAY_SHARE * (sample.match(HAN)?.length ?? 0)
+    known = countSimplified(sample) <= STRAY_FRACTION * (sample.match(HAN)?.length ?? 0)
     traditional.set(script, known)
   }
   return known

@@ -25,11 +25,14 @@ export function split(cue: Cue): [Cue, Cue] | null {
   if (best === 0 || endMs - startMs < 2) return null
 
   const cut = tokens[best - 1].end + partGap(pieces[best].gap)[0].length
-  const share = best / tokens.length
-  const middle = Math.min(endMs - 1, startMs + Math.max(1, Math.round((endMs - startMs) * share)))
+  const fraction = best / tokens.length
+  const middle = Math.min(
+    endMs - 1,
+    startMs + Math.max(1, Math.round((endMs - startMs) * fraction))
+  )
   const heard = cue.heard ?? text
   const heardTokens = tokenize(heard)
-  const heardCut = heardTokens[Math.round(heardTokens.length * share)]?.start ?? heard.length
+  const heardCut = heardTokens[Math.round(heardTokens.length * fraction)]?.start ?? heard.length
   return [
     worded({ ...cue, endMs: middle }, text.slice(0, cut), heard.slice(0, heardCut)),
     worded({ ...cue, startMs: middle }, text.slice(cut), heard.slice(heardCut)),

@@ -13,7 +13,7 @@ export type Piece = {
 }
 
 /** What a cut costs. From `IN_WORD` on, it parts a word, a name, a number or an address. */
-export const AT_SENTENCE_END = 0
+const AT_SENTENCE_END = 0
 export const AT_PAUSE = 4
 export const IN_WORD = 20
 const AT_COMMA = 2

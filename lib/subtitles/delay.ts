@@ -2,7 +2,7 @@ import type { Heard } from './timing'
 import { countBelow } from '@/lib/collections'
 
 /** From a word's end to its result, where there is no level to learn it from. */
-export const DEFAULT_DELAY_MS = 500
+const DEFAULT_DELAY_MS = 500
 
 type Onset = { atMs: number; quietMs: number }
 

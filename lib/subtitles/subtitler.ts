@@ -16,7 +16,7 @@ import type { Cue } from '@/lib/model'
 import type { ReadingSession } from '@/lib/reading/session'
 import type { SpeechEvent } from '@/lib/speech/utterances'
 
-export type SubtitlerOptions = {
+type SubtitlerOptions = {
   /** Keeps the first `from` cues, and puts these after them. */
   write(from: number, cues: Cue[]): void
   /** Turns the events' clock into the cues'. Words that arrive before zero are left out. */

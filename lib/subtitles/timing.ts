@@ -24,7 +24,7 @@ export type Heard = {
 }
 
 /** Running sums of the time and the beats between results that followed each other closely. */
-export type Pace = { ms: number; beats: number }
+type Pace = { ms: number; beats: number }
 
 export const USUAL_PACE: Pace = { ms: 2400, beats: 10 }
 

@@ -4,7 +4,7 @@ import { marksBefore } from './script-text'
 import { takeSpokenClauses } from './spoken-clauses'
 import type { AlignedMatch } from '@/lib/follow/alignment'
 
-export type Wording = {
+type Wording = {
   /** Up to the last stretch that surely is the script's. */
   settled: Passage[]
   /** The rest, which the next utterance may show in another light. */
