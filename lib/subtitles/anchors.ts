@@ -3,10 +3,10 @@ import { partsHeardNumber, partsWrittenNumber } from './meaning'
 import { edgeAt, SENTENCE_EDGE } from './script-text'
 import { PAUSE_MS, type Heard } from './timing'
 import type { AlignedMatch } from '@/lib/follow/alignment'
-import type { ScriptIndex } from '@/lib/follow/script-index'
+import type { ScriptIndex, Stretch } from '@/lib/follow/script-index'
 
-/** A stretch whose place in the script is sure. It may still be shown as heard, or be unfinished. */
-export type Anchor = Gap & { to: number; isAsHeard?: boolean; mayGoOn?: boolean }
+/** A stretch whose place in the script is sure. It may be unfinished. With `renders`, it is shown as heard. */
+export type Anchor = Gap & { to: number; renders?: Stretch; mayGoOn?: boolean }
 
 /** Running counts of the tokens read from the script, and of those misheard. */
 export type Tally = { read: number; misheard: number }
@@ -51,10 +51,11 @@ export function findAnchors(index: ScriptIndex, heard: Heard[], matches: Aligned
   return anchors
 }
 
-export function passageOf({ heardFrom, heardTo, from, to, isAsHeard }: Anchor): Passage {
+export function passageOf({ heardFrom, heardTo, from, to, renders }: Anchor): Passage {
+  if (renders) return { heardFrom, heardTo, positions: null, renders }
   const positions: number[] = []
   for (let at = from; at < to; at++) positions.push(at)
-  return { heardFrom, heardTo, positions: isAsHeard ? null : positions }
+  return { heardFrom, heardTo, positions }
 }
 
 /** Between matches, about as much heard as written is taken for mishearing. */

@@ -11,10 +11,18 @@ import { scoreStarts } from './sounds'
 import { PAUSE_MS, type Heard } from './timing'
 import { WEIGHTS } from './weights'
 import type { Unit } from '@/lib/follow/language'
-import type { ScriptIndex } from '@/lib/follow/script-index'
+import type { ScriptIndex, Stretch } from '@/lib/follow/script-index'
 
-/** Heard tokens, and the script's tokens that they stand for; null if they stay as heard. */
-export type Passage = { heardFrom: number; heardTo: number; positions: number[] | null }
+/**
+ * Heard tokens, and the script's tokens that they stand for; null if they stay as heard. Those may
+ * still be a rendering of a stretch of the script in spoken Cantonese.
+ */
+export type Passage = {
+  heardFrom: number
+  heardTo: number
+  positions: number[] | null
+  renders?: Stretch
+}
 
 /**
  * What was heard between two sure stretches. The reader was at `from` before it and at `to` after

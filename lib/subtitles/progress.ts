@@ -89,7 +89,10 @@ export function advance(before: Progress, speech: Speech, delay: Delay): Progres
     open: staysOpen ? unsettled : [],
     openWords: staysOpen ? open.length : 0,
     position: staysOpen ? wording.settledAt : wording.reachedAt,
-    furthest: Math.max(before.furthest, wording.settledAt - 1),
+    furthest: (staysOpen ? [] : open).reduce(
+      (most, { place }) => Math.max(most, place),
+      Math.max(before.furthest, wording.settledAt - 1)
+    ),
     tally,
   }
 }
@@ -120,10 +123,10 @@ function reopen(lines: Line[], count: number): { kept: Line[]; loose: Word[] } {
 
 function goesBack(words: Word[], furthest: number): boolean {
   let reached = furthest
-  return words.some(({ position }) => {
-    if (position < 0) return false
-    const isBehind = position <= reached
-    reached = position
+  return words.some(({ place }) => {
+    if (place < 0) return false
+    const isBehind = place <= reached
+    reached = place
     return isBehind
   })
 }

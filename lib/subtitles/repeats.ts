@@ -22,20 +22,20 @@ export function markRepeats(script: ParsedScript, words: Word[]): Word[] {
   for (let to = words.length; to > 0;) {
     const from = attemptStart(script, words, to, restart)
     const attempt = words.slice(from, to)
-    const read = attempt.filter(({ position }) => position >= 0)
-    const again = read.filter(({ position }) => saidLater.has(position)).length
-    const readTo = from + attempt.findLastIndex(({ position }) => position >= 0) + 1
+    const read = attempt.filter(({ place }) => place >= 0)
+    const again = read.filter(({ place }) => saidLater.has(place)).length
+    const readTo = from + attempt.findLastIndex(({ place }) => place >= 0) + 1
     const isApology = to - readTo <= MAX_APOLOGY
     const isFirm =
       again >= FIRM_WORDS ||
-      (again >= LEAST_WORDS && isApology && read[0].position - restart <= CLOSE_BY)
+      (again >= LEAST_WORDS && isApology && read[0].place - restart <= CLOSE_BY)
     if (isFirm && again >= SAID_AGAIN * read.length) {
       for (let at = from; at < (isApology ? to : readTo); at++) {
         if (!words[at].mark) marked[at] = { ...words[at], mark: 'repeat' }
       }
     }
-    for (const { position } of read) saidLater.add(position)
-    restart = Math.min(restart, read[0]?.position ?? Infinity)
+    for (const { place } of read) saidLater.add(place)
+    restart = Math.min(restart, read[0]?.place ?? Infinity)
     to = from
   }
   return marked
@@ -45,14 +45,14 @@ export function markRepeats(script: ParsedScript, words: Word[]): Word[] {
 function attemptStart(script: ParsedScript, words: Word[], to: number, restart: number): number {
   let first = -1
   for (let at = to - 1; at >= 0; at--) {
-    const { position } = words[at]
-    if (position < 0) continue
+    const { place } = words[at]
+    if (place < 0) continue
     if (first >= 0) {
-      const later = words[first].position
-      if (position >= later || (later >= restart && position < restart)) return first
+      const later = words[first].place
+      if (place >= later || (later >= restart && place < restart)) return first
     }
     first = at
-    if (edgeAt(script, position) === SENTENCE_EDGE) return at
+    if (edgeAt(script, place) === SENTENCE_EDGE) return at
   }
   return Math.max(0, first)
 }

@@ -10,6 +10,8 @@ const COLLOQUIAL =
   /[嘅咗喺哋唔冇佢啲嚟嗰咁噉嘢睇乜咩諗谂攞啱畀俾喇㗎嘞囉啰喎啫慳搵揾瞓嬲攰靚]|[而依宜]家|[聽琴尋]日|呢[個个度]|係/
 const FILLERS = /^[呢啦喇嘅㗎嘞囉啰喎啫呀啊吖嘛噉咁就係系誒诶嗯嚟咗個个]$/
 const LEAST_MATCHED = 0.6
+const LEAST_BROKEN_OFF = 4
+const LEAST_CLOSE = 0.8
 const MAX_UNSAID = 2
 const MAX_ADDED = 4
 const MAX_CLAUSE = 60
@@ -100,7 +102,10 @@ function judge(
     ;[heardAt, position] = [next.heardTo, next.to]
   }
   const isWhole = isFaithful && matched >= LEAST_MATCHED * (whole.to - whole.from)
-  return isWhole ? { ...whole, mayGoOn: unsaidAfter > 0 } : { ...whole, isAsHeard: true }
+  if (isWhole) return { ...whole, mayGoOn: unsaidAfter > 0 }
+  // A clause that was broken off may be a fluff. A loose paraphrase stands for no certain stretch.
+  const isBrokenOff = matched >= Math.max(LEAST_BROKEN_OFF, LEAST_CLOSE * (last.to - whole.from))
+  return { ...whole, renders: { from: whole.from, to: isBrokenOff ? last.to : whole.from } }
 }
 
 /** Null in text with too little punctuation to have clauses. */

@@ -166,6 +166,15 @@ test('a spoken command is marked as one', () => {
   ])
 })
 
+test('a fluff of written Chinese, said in Cantonese, is marked although it stays as heard', () => {
+  const script = '大家好。我們今天學沖一杯港式奶茶。首先準備茶葉。'
+  expect(shown(script, ['大家好', '我哋今日學沖一杯', '我哋今日學沖一杯港式奶茶'])).toEqual([
+    '大家好。',
+    expect.stringMatching(/^repeat: 我哋今日學沖一杯/),
+    '我們今天學沖一杯港式奶茶。',
+  ])
+})
+
 test('an introduction that shares a few words with the script is no repeat', () => {
   const intro = [
     'today we are',

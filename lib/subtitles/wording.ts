@@ -46,7 +46,7 @@ export function chooseWording(hearing: Hearing, matches: AlignedMatch[], from: n
     }
     if (!anchor) break
     passages.push(passageOf(anchor))
-    if (!anchor.isAsHeard && !anchor.mayGoOn) settled = { count: passages.length, at: anchor.to }
+    if (!anchor.renders && !anchor.mayGoOn) settled = { count: passages.length, at: anchor.to }
     last = anchor
   }
   const open = passages.splice(settled.count)

@@ -4,6 +4,7 @@ import { join, joinAdded, marksAfterWord, spaced, tidy } from './joins'
 import { marksBefore, textAt } from './script-text'
 import type { Heard } from './timing'
 import { allowForCommas, placeUnheard, spread } from './word-times'
+import type { Stretch } from '@/lib/follow/script-index'
 import type { Cue } from '@/lib/model'
 import type { ParsedScript } from '@/lib/script/parse'
 import { tokenize } from '@/lib/script/tokens'
@@ -13,6 +14,8 @@ export type Word = Piece &
   Pick<Heard, 'opens' | 'leads' | 'startMs' | 'endMs' | 'slackMs' | 'restMs'> & {
     /** Its place in the script, or -1 if it is as heard. */
     position: number
+    /** The same, but a word of a spoken rendering has about the place that it stands for. */
+    place: number
     /** The marks that follow it where it came from. */
     after: string
     /** What the recogniser wrote for it. */
@@ -46,7 +49,7 @@ export function spellWords(
 ): Word[] {
   const { script } = hearing.index
   const words: Word[] = []
-  for (const { heardFrom, heardTo, positions } of passages) {
+  for (const { heardFrom, heardTo, positions, renders } of passages) {
     const heard = hearing.heard.slice(heardFrom, heardTo)
     const next = hearing.heard[heardTo]
     let last = words[words.length - 1] ?? previous
@@ -55,6 +58,7 @@ export function spellWords(
       if (words.length > 0) last.heard += heard.map(({ gap, text }) => gap + text).join('')
       continue
     }
+    if (renders) placeOver(own, renders)
     if (heard.length > 0) spread(script, own, heard, spelling.delayMs)
     else placeUnheard(script, own, last, next, spelling.delayMs)
     if (!positions) joinAdded(script, last, own, next)
@@ -105,12 +109,19 @@ function heardWords(heard: Heard[], spelling: Spelling): Word[] {
   return words
 }
 
+/** No two words get the same place, which would look like going back. */
+function placeOver(words: Word[], { from, to }: Stretch): void {
+  const placeOf = (at: number): number => from + Math.floor((at * (to - from)) / words.length)
+  words.forEach((word, at) => (word.place = placeOf(at) > placeOf(at - 1) ? placeOf(at) : -1))
+}
+
 function newWord(text: string, gap: string, after: string, position: number): Word {
   return {
     text,
     gap: tidy(gap),
     after: tidy(after),
     position,
+    place: position,
     heard: '',
     isBound: false,
     isAfterBreak: false,
