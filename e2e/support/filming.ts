@@ -25,8 +25,11 @@ export const filmedFor = (app: App, seconds) =>
     .poll(() => secondsOn(app, 'recording-time'), { intervals: [100] })
     .toBeGreaterThanOrEqual(seconds)
 
+/** A view that is being mounted afresh, as after a turn of the screen, has no box for a moment. */
 export async function boxOf(locator: Locator) {
-  const { x, y, width, height } = (await locator.boundingBox())!
+  let box
+  await expect.poll(async () => (box = await locator.boundingBox())).not.toBeNull()
+  const { x, y, width, height } = box
   const [right, bottom] = [x + width, y + height]
   return { x, y, width, height, right, bottom, centre: [x + width / 2, y + height / 2] as const }
 }
