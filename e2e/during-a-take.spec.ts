@@ -143,11 +143,12 @@ test('a level that stays at nothing is reported, until sound comes back', async 
 test('a refused write says “Storage full”, and what was filmed is kept', async ({ app, page }) => {
   await app.open('/camera', { scripts: [{}] })
   await record(app)
-  await filmedFor(app, 3)
+  // Counted in stored chunks, since a busy machine's encoder runs behind the clock.
   await page.evaluate(() => {
     const { put } = IDBObjectStore.prototype
+    let chunks = 0
     IDBObjectStore.prototype.put = function (chunk, key: any) {
-      if (key[0] === 'camera') throw new DOMException('Full', 'QuotaExceededError')
+      if (key[0] === 'camera' && ++chunks > 3) throw new DOMException('Full', 'QuotaExceededError')
       return put.call(this, chunk, key)
     }
   })
