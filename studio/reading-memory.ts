@@ -1,4 +1,5 @@
 import type { StudioParts } from './parts'
+import { sentenceToSay } from '@/lib/follow/sentence-to-say'
 import { PaceMeter } from '@/lib/reading/pace'
 import { positionAt, sentenceAround, type ParsedScript } from '@/lib/script/parse'
 import type { Reading } from '@/stores/studio'
@@ -31,5 +32,5 @@ export class ReadingMemory {
 
 /** The sentence of the next word to say. In sentence mode the highlight may be one further on. */
 export function sentenceToResume({ script, view }: Pick<Reading, 'script' | 'view'>): number {
-  return script?.sentenceAt[positionAt(script, view)] ?? 0
+  return script ? sentenceToSay(script, positionAt(script, view)) : 0
 }

@@ -63,6 +63,13 @@ describe('the place', () => {
     expect(LESSON[reading().view]).toBe(next)
   })
 
+  test('a direction that ends a sentence does not bring that sentence back', async () => {
+    const body = '早晨各位同學（揮手）\n今日上地理堂！'
+    await read('早晨各位同學', { scripts: [{ body }] })
+    await launch()
+    expect(body[reading().view]).toBe('今')
+  })
+
   test('each script keeps its own', async () => {
     await read('早晨各位同學今日上地', { scripts: [{}, { body: ENGLISH }] })
     setCurrentScript('script1')
