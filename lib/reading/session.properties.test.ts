@@ -1,7 +1,6 @@
 import * as fc from 'fast-check'
-import { ReadingSession } from './session'
-import { parseScript } from '@/lib/script/parse'
 import { chineseText } from '@/test/random'
+import { read } from '@/test/read'
 
 const PIECES = [
   ...'我們哋是係今天日好一二十百𨋢𠝹山水。，！\n',
@@ -13,24 +12,6 @@ const setting = fc.record({
   mode: fc.constantFrom('voice', 'sentence', 'fixed'),
   locale: fc.constantFrom('zh-HK', 'en-US'),
 })
-
-function read(body, overrides = {}) {
-  const clock = { now: 0 }
-  const options = {
-    mode: 'voice',
-    locale: 'zh-HK',
-    terms: [],
-    scrollCpm: 120,
-    spokenCommands: true,
-  }
-  const session = new ReadingSession(
-    parseScript(body),
-    { ...options, ...overrides },
-    () => clock.now
-  )
-  session.start()
-  return { session, clock }
-}
 
 test('whatever is said or pressed, the places stay in order and only Back or Reread goes back', () => {
   const action = fc.tuple(

@@ -1,22 +1,7 @@
-import { ReadingSession } from './session'
 import { parseScript } from '@/lib/script/parse'
 import { chineseText } from '@/test/random'
+import { read } from '@/test/read'
 import { LESSON } from '@/test/records'
-
-function read(body = LESSON, overrides = {}) {
-  const clock = { now: 0 }
-  const options = {
-    mode: 'voice',
-    locale: 'zh-HK',
-    terms: [],
-    scrollCpm: 120,
-    spokenCommands: true,
-    ...overrides,
-  }
-  const session = new ReadingSession(parseScript(body), options, () => clock.now)
-  session.start()
-  return { session, clock, options, readSoFar: () => body.slice(0, session.snapshot().cursor) }
-}
 
 const TEA = '今日教大家沖奶茶。首先煲滾啲水。跟住放三羹茶葉落去。多謝收睇。'
 
