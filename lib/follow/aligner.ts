@@ -3,6 +3,8 @@ import { extendChains, rate } from './chains'
 import type { Unit } from './language'
 import { originAt, type Link } from './link'
 import { findMatches } from './matches'
+import { Pauses, type Pause } from './pauses'
+import { isSettled } from './scope'
 import type { ScriptIndex, Wordings } from './script-index'
 import type { Token } from '@/lib/script/tokens'
 import { EMPTY_TRANSCRIPT, restatedCount, revise } from '@/lib/speech/transcript'
@@ -24,13 +26,16 @@ export class Aligner {
   private readonly carried: number
   /** The links after each token of the utterance, from none. */
   private readonly history: Link[][]
+  /** For each token of the utterance, the last pause before it. */
+  private readonly lastPauses: Pause[] = []
 
   /** `links` and `heard` are what the `closedCount` tokens of earlier utterances left. */
   constructor(
     private readonly index: ScriptIndex,
     links = [originAt(0, 0)],
     private readonly heard: Unit[] = [],
-    private readonly closedCount = 0
+    private readonly closedCount = 0,
+    private readonly pauses = new Pauses(index)
   ) {
     this.history = [links]
     this.carried = heard.length
@@ -42,9 +47,10 @@ export class Aligner {
   }
 
   /** Returns the likeliest accounts of where the reader is, best first. */
-  align(text: string, corrections: Wordings): Link[] {
+  align(text: string, corrections: Wordings, nowMs: number): Link[] {
     const next = revise(this.transcript, text)
     const { tokens } = next
+    this.notePause(tokens, nowMs)
     const shared = Math.min(next.shared, this.relocateRestart(tokens))
     this.transcript = next
     this.alignFrom(shared, corrections)
@@ -70,7 +76,13 @@ export class Aligner {
     const count = this.transcript.tokens.length
     const heard = this.heard.slice(-HEARD_MEMORY)
     this.forgetOldLinks()
-    return new Aligner(this.index, this.linksAfter(count), heard, this.closedCount + count)
+    return new Aligner(
+      this.index,
+      this.linksAfter(count),
+      heard,
+      this.closedCount + count,
+      this.pauses
+    )
   }
 
   /** The best chain's matches that end after `heardFrom` tokens of the utterance. */
@@ -91,15 +103,15 @@ export class Aligner {
     return { text, tokens, matches: matches.reverse(), before: link.position }
   }
 
-  /** Whether a short utterance is word for word the text before `end`, and unlike that at `rival`. */
-  isVerbatim(end: number, rival: number): boolean {
+  /** Where a short utterance begins, if it is word for word the text before `end`, and unlike that at `rival`. */
+  verbatimFrom(end: number, rival: number): number | null {
     const from = this.carried + (this.restarts.at(-1)?.count ?? 0)
     const count = this.heard.length - from
-    if (count < 2 || count > PLAIN_RULE_TOKENS) return false
+    if (count < 2 || count > PLAIN_RULE_TOKENS) return null
     const said = this.heard.slice(from)
     const fitting = (from: number): number =>
       said.filter(({ key }, at) => key === this.index.units[from + at]?.key).length
-    return fitting(end - count) === count && fitting(rival) * 2 < count
+    return fitting(end - count) === count && fitting(rival) * 2 < count ? end - count : null
   }
 
   /** Where a link's match ends among the utterance's tokens; zero for earlier ones. */
@@ -107,17 +119,29 @@ export class Aligner {
     return Math.max(0, link.heardCount - this.closedCount)
   }
 
+  private notePause(tokens: Token[], nowMs: number): void {
+    const count = this.transcript.tokens.length
+    if (tokens.length <= count) return
+    const [best] = this.linksAfter(count)
+    const reading = isSettled(best, this.heardCount) ? best : null
+    const hasPaused = this.pauses.hear(tokens.slice(count), nowMs, count === 0, reading)
+    const pause = { heardCount: this.heardCount, clarity: this.pauses.clarity }
+    this.lastPauses.length = tokens.length
+    this.lastPauses.fill(hasPaused ? pause : this.lastPauses[count - 1], count)
+  }
+
   private alignFrom(shared: number, corrections: Wordings): void {
-    const { index, heard, history, closedCount: pausedAt } = this
+    const { index, heard, history, closedCount } = this
     const { tokens } = this.transcript
     history.length = shared + 1
     heard.length = this.carried + shared
     for (let at = shared; at < tokens.length; at++) {
-      const heardBefore = pausedAt + at
+      const heardBefore = closedCount + at
       const links = rate(index, this.linksAfter(at), heardBefore)
       heard.push(index.language.unitOf(tokens[at]))
       const matches = findMatches(index, corrections, heard, links, heardBefore)
-      history.push(extendChains(index, links, matches, { heardCount: heardBefore + 1, pausedAt }))
+      const moment = { heardCount: heardBefore + 1, pause: this.lastPauses[at] }
+      history.push(extendChains(index, links, matches, moment))
     }
   }
 

@@ -1,11 +1,12 @@
 import type { Link } from './link'
 import type { Match } from './matches'
-import { cheapestMove, doubtOf, STRAY_TOKENS, wait, type Gap, type Move } from './moves'
+import { cheapestMove, doubtOf, SAME_PLACE, STRAY_TOKENS, wait, type Gap, type Move } from './moves'
+import type { Pause } from './pauses'
 import type { ScriptIndex } from './script-index'
 import { TUNING, weightOf } from './tuning'
 
-/** Tokens heard: until now, and until the last pause. */
-type Moment = { heardCount: number; pausedAt: number }
+/** How many tokens have been heard, and the last pause among them. */
+type Moment = { heardCount: number; pause: Pause }
 
 const BEAM_WIDTH = 20
 const BEAM_WAITING = 6
@@ -15,6 +16,8 @@ const REACH = 6
 const MAX_SUPPORT = 8
 const MAX_SLIP = 2
 const STRAYS_PER_PROOF = 1.5
+/** A skip or a repeat is forgotten over some 500 matches. */
+const HABIT_KEPT = 0.998
 
 /** Joins each match to the link that explains it best, and keeps the likeliest, best first. */
 export function extendChains(
@@ -24,19 +27,22 @@ export function extendChains(
   moment: Moment
 ): Link[] {
   const waiting = rate(index, links, moment.heardCount)
-  let floor = waiting[0].odds - BEAM_MARGIN
+  // A loose reader's matches are few and far between, so their true chain starts further behind.
+  const { looseness } = waiting[0]
+  const margin = BEAM_MARGIN * (1 + looseness)
+  let floor = waiting[0].odds - margin
   const fresh = new Map<number, Link>()
   for (const match of matches) {
     const toBeat = Math.max(floor, fresh.get(match.to)?.score ?? floor)
     const link = join(index, links, match, moment, toBeat)
     if (!link) continue
     fresh.set(match.to, link)
-    floor = Math.max(floor, link.score - BEAM_MARGIN)
+    floor = Math.max(floor, link.score - margin)
   }
   return [...fresh.values(), ...thinOut(waiting)]
     .filter((link) => link.odds >= floor)
     .sort(byOdds)
-    .slice(0, BEAM_WIDTH)
+    .slice(0, BEAM_WIDTH * (1 + 2 * looseness))
 }
 
 /** Brings `odds` up to date, and orders the links by it. */
@@ -49,11 +55,11 @@ function join(
   index: ScriptIndex,
   links: Link[],
   match: Match,
-  { heardCount, pausedAt }: Moment,
+  { heardCount, pause }: Moment,
   toBeat: number
 ): Link | null {
   const heardBefore = heardCount - match.length
-  const sincePause = heardBefore - pausedAt
+  const sincePause = heardBefore - pause.heardCount
   const { requiredBefore } = index.script
   const passedBefore = requiredBefore[match.from]
   let best: { gap: Gap; move: Move } | null = null
@@ -70,7 +76,7 @@ function join(
     }
     const ceiling = link.score + match.evidence
     if (ceiling <= score) continue
-    const gap = { link, to: match.from, unmatched, sincePause }
+    const gap = { link, to: match.from, unmatched, sincePause, clarity: pause.clarity }
     const move = cheapestMove(index, gap, mayJump ? ceiling - score : 0)
     if (ceiling - move.cost <= score) continue
     score = ceiling - move.cost
@@ -88,6 +94,7 @@ function linkAfter(
   score: number
 ): Link {
   const inStep = kind === 'read on'
+  const staysPut = inStep || kind === 'aside'
   const { link: previous, unmatched } = gap
   const { sizeBefore } = index
   const confirmed = Math.min(
@@ -109,21 +116,30 @@ function linkAfter(
     score,
     odds: score,
     inStep,
-    support: Math.min(MAX_SUPPORT, size + (inStep ? previous.support : 0)),
+    support: Math.min(MAX_SUPPORT, size + (staysPut ? previous.support : 0)),
     runStart: inStep ? previous.runStart : match.from,
     strays,
     doubt:
       Math.max(kind === 'come back' ? 0 : previous.doubt, doubtOf(index, gap, kind)) - confirmed,
-    left: inStep || kind === 'aside' ? previous.left : previous.position,
+    left: staysPut ? previous.left : previous.position,
     looseness: inStep ? looseness + step * (slips - looseness) : looseness,
     samples: samples + 1,
+    skips: HABIT_KEPT * previous.skips + Number(kind === 'skip'),
+    repeats: HABIT_KEPT * previous.repeats + Number(kind === 'repeat'),
   }
 }
 
-/** Links that wait out an aside lose no more odds, and would fill the beam for good. */
+/**
+ * Links that wait out an aside lose no more odds, and would fill the beam for good. One that lies
+ * just after a likelier one adds little, since that one can read on to the same words.
+ */
 function thinOut(links: Link[]): Link[] {
-  let count = 0
-  return links.filter(({ score, odds }) => odds > score - TUNING.aside || ++count <= BEAM_WAITING)
+  const waitingAt: number[] = []
+  return links.filter(({ score, odds, position }) => {
+    if (odds > score - TUNING.aside) return true
+    const isCovered = waitingAt.some((other) => other <= position && position <= other + SAME_PLACE)
+    return !isCovered && waitingAt.push(position) <= BEAM_WAITING
+  })
 }
 
 function byOdds(a: Link, b: Link): number {

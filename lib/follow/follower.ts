@@ -10,8 +10,9 @@ import { TermHelp } from './term-help'
 import { LEEWAY, Tracker } from './tracker'
 import type { TermInput } from '@/lib/model'
 
-/** What the state of the reading allows speech to do. */
+/** When speech came, and what the state of the reading allows it to do. */
 export type Listening = {
+  nowMs: number
   takesCommands: boolean
   /** Whether words said before the last restart may still be on their way. */
   expectsLateWords: boolean
@@ -55,11 +56,11 @@ export class Follower {
   }
 
   /** Takes the utterance so far. Returns the reader's position, or null when it is in doubt. */
-  hear(text: string, { takesCommands, expectsLateWords }: Listening): number | null {
+  hear(text: string, { nowMs, takesCommands, expectsLateWords }: Listening): number | null {
     const { aligner, tracker, termHelp } = this
     if (this.isOverhearing) aligner.restartAt(tracker.position)
     this.isOverhearing = false
-    const links = this.align(text)
+    const links = this.align(text, nowMs)
     this.best = links[0]
     if (takesCommands) this.command = this.commands.find(aligner.transcript.tokens, this.openedAt)
     if (this.command) return null
@@ -76,9 +77,9 @@ export class Follower {
   }
 
   /** Takes speech that must not move the reader, now or when the recogniser sends it again. */
-  overhear(text: string): void {
+  overhear(text: string, nowMs: number): void {
     this.isOverhearing = true
-    this.align(text)
+    this.align(text, nowMs)
     this.best = null
   }
 
@@ -109,7 +110,7 @@ export class Follower {
   /** Aligns any text as if it were read from this position. It moves nothing. */
   alignFrom(position: number, text: string): Alignment {
     const aligner = new Aligner(this.index, [originAt(position, 0, this.best)])
-    aligner.align(text, this.termHelp.corrections)
+    aligner.align(text, this.termHelp.corrections, 0)
     return { ...aligner.trace(0), command: null }
   }
 
@@ -132,11 +133,11 @@ export class Follower {
     return this.isOpen ? this.aligner : this.closed
   }
 
-  private align(text: string): Link[] {
+  private align(text: string, nowMs: number): Link[] {
     if (!this.isOpen) this.openedAt = this.tracker.position
     this.isOpen = true
     this.command = null
-    return this.aligner.align(text, this.termHelp.corrections)
+    return this.aligner.align(text, this.termHelp.corrections, nowMs)
   }
 
   /** Late words go on from where the reader was, and could not have come from the new place yet. */

@@ -1,4 +1,5 @@
 import type { Match } from './matches'
+import { TUNING } from './tuning'
 
 /** One account of where the reader is: a match, joined to the matches that led to it. */
 export type Link = {
@@ -12,7 +13,7 @@ export type Link = {
   odds: number
   /** Whether the reader came here by reading on, not by an aside, a skip or a repeat. */
   inStep: boolean
-  /** Characters matched lately on this run, and the position at which the run began. */
+  /** Characters matched since the last jump, and the position at which the last run in step began. */
   support: number
   runStart: number
   /** Tokens heard lately that were not the script's, less what has matched since. */
@@ -25,9 +26,12 @@ export type Link = {
   looseness: number
   /** How many matches that mean rests on. */
   samples: number
+  /** How often the reader has skipped and repeated lately. */
+  skips: number
+  repeats: number
 }
 
-/** The start of a chain. What is known of the `reader`'s looseness is kept. */
+/** The start of a chain. What is known of the `reader`'s looseness and habits is kept. */
 export function originAt(position: number, heardCount: number, reader?: Link | null): Link {
   return {
     match: null,
@@ -42,8 +46,10 @@ export function originAt(position: number, heardCount: number, reader?: Link | n
     strays: 0,
     doubt: 0,
     left: -Infinity,
-    looseness: reader?.looseness ?? 0,
+    looseness: reader?.looseness ?? TUNING.firstLooseness,
     samples: reader?.samples ?? 0,
+    skips: reader?.skips ?? 0,
+    repeats: reader?.repeats ?? 0,
   }
 }
 

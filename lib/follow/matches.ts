@@ -1,10 +1,11 @@
+import { worthOf } from './evidence'
 import type { Unit } from './language'
 import type { Link } from './link'
 import { findNearSounds } from './near-sounds'
-import { scopeAround, WINDOW, WINDOW_AHEAD, within, type Scope } from './scope'
+import { findRuns } from './runs'
+import { scopeAround, within, type Scope } from './scope'
 import type { ScriptIndex, Stretch, Wordings } from './script-index'
-import { TUNING, weightOf } from './tuning'
-import { countBelow } from '@/lib/collections'
+import { TUNING } from './tuning'
 
 /** A stretch of the script that the last `length` heard tokens may stand for. */
 export type Match = Stretch & {
@@ -13,10 +14,8 @@ export type Match = Stretch & {
   evidence: number
 }
 
-const COMMON_SHIFT = 25
 const CLEAR_LEAD = 3
 const CLEAR_SUPPORT = 5
-const FAR_MATCHES = 3
 const MAX_JOINED_WORDS = 4
 
 /** Finds the matches that end at the last heard token. `links` and `heardCount` are from before it. */
@@ -35,7 +34,7 @@ export function findMatches(
   // Most tokens are the next of a sentence that is plainly being read, and need no search.
   const isClear = best.support >= CLEAR_SUPPORT && (!rival || best.odds - rival.odds > CLEAR_LEAD)
   if (isNext && isClear && index.unreadAt[position] > 0) {
-    const evidence = worthOf(unit)(1)
+    const evidence = worthOf(unit, 1)
     return [{ from: position, to: position + 1, length: 1, kind: 'exact', evidence }]
   }
   const matches = search(index, corrections, heard, scopeAround(links, heardCount))
@@ -44,7 +43,7 @@ export function findMatches(
 
 function search(index: ScriptIndex, corrections: Wordings, heard: Unit[], scope: Scope): Match[] {
   const unit = heard[heard.length - 1]
-  const worth = worthOf(unit)
+  const worth = (occurrences: number): number => worthOf(unit, occurrences)
   const matches: Match[] = []
   const near = (starts: number[] | undefined): number[] => within(scope, starts, (start) => start)
 
@@ -89,29 +88,5 @@ function search(index: ScriptIndex, corrections: Wordings, heard: Unit[], scope:
     if (!mayJoin && !index.wordings.endings.has(key) && !corrections.endings.has(key)) break
   }
 
-  if (scope.isSearching && heard.length > 1) {
-    const far = farPairs(scope, index.byPair.get(heard[heard.length - 2].key + unit.key) ?? [])
-    const evidence = worth(exact.length + 1)
-    const seconds = far.map((from) => from + 1)
-    add(far, 2, { length: 2, kind: 'exact', evidence: 2 * evidence })
-    add(seconds, 1, { length: 1, kind: 'exact', evidence })
-  }
-  return matches
-}
-
-/** A token says more the rarer it is, in the window and in the language. */
-function worthOf(unit: Unit): (occurrences: number) => number {
-  const byChance = TUNING.commonWeight / (unit.rank + COMMON_SHIFT)
-  const weight = TUNING.rarity * weightOf(unit)
-  return (occurrences) => weight * Math.log(1 + WINDOW / (occurrences + byChance))
-}
-
-/** The nearest of a pair's places on each side, beyond the reach of single tokens. */
-function farPairs({ centre, window }: Scope, starts: number[]): number[] {
-  const [behind, ahead] = [window.from, centre + WINDOW_AHEAD].map((limit) =>
-    countBelow(starts.length, (at) => starts[at], limit)
-  )
-  return starts
-    .slice(Math.max(0, behind - 1), behind)
-    .concat(starts.slice(ahead, ahead + FAR_MATCHES))
+  return scope.isSearching ? matches.concat(findRuns(index, heard, scope, exact.length)) : matches
 }

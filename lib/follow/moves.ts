@@ -12,15 +12,16 @@ export type Gap = {
   link: Link
   to: number
   unmatched: number
-  /** How many tokens of this utterance come before the match. */
+  /** How many tokens come between the last pause and the match, and how clearly pauses show. */
   sincePause: number
+  clarity: number
 }
 
 /** Distance is counted in sentences, and this many tokens count as one where there are no stops. */
 const LONG_SENTENCE = 50
 /** A skip that opens an utterance stays among the chains, for the spec's plain rule to see. */
 const DEAREST_OPENING = 8.5
-const SAME_PLACE = 3
+export const SAME_PLACE = 3
 export const STRAY_TOKENS = 4
 const RETAKE_DOUBT = 3
 const MISHEARD_EDGE = 2
@@ -32,12 +33,14 @@ export function cheapestMove(index: ScriptIndex, gap: Gap, limit: number): Move 
   const move: Move = { kind: 'read on', cost: Infinity }
   if (isForward) {
     const passed = passedOver(index, link.position, to)
-    move.cost = Math.min(readOn(link, unmatched, passed), readOnGarbled(unmatched, passed))
-    if (unmatched > 0) consider(move, 'aside', aside(index, gap, passed))
+    move.cost = Math.min(readOn(link, unmatched, passed), readOnGarbled(link, unmatched, passed))
+    if (unmatched > 0) consider(move, 'aside', resume(index, gap, passed))
   }
   const bound = Math.min(move.cost, limit)
-  if (isForward && bound > TUNING.skip) consider(move, 'skip', skip(index, gap))
-  if (!isForward && bound > TUNING.repeat) consider(move, 'repeat', repeat(index, gap))
+  if (isForward && bound > setOff(TUNING.skip, link.skips)) consider(move, 'skip', skip(index, gap))
+  if (!isForward && bound > setOff(TUNING.repeat, link.repeats)) {
+    consider(move, 'repeat', repeat(index, gap))
+  }
   if (to >= link.left && to <= link.left + SAME_PLACE) {
     consider(move, 'come back', comeBack(index, gap))
   }
@@ -61,7 +64,14 @@ export function doubtOf(index: ScriptIndex, gap: Gap, kind: Move['kind']): numbe
   const { link, to, unmatched, sincePause } = gap
   const heard = Math.min(link.strays + unmatched, sincePause)
   const goesOn = unmatched === 0 && to === link.position && link.match?.kind !== 'near'
-  if (heard <= 0 || goesOn) return 0
+  // An aside seldom begins and ends inside one sentence with the reader none the further.
+  const staysInSentence =
+    kind === 'read on' &&
+    link.inStep &&
+    link.doubt <= 0 &&
+    sincePause >= unmatched &&
+    index.unreadAt[link.position] > passedOver(index, link.position, to)
+  if (heard <= 0 || goesOn || staysInSentence) return 0
   // A sentence's last words and the next one's first may simply have been misheard.
   const edges = kind === 'skip' ? [index.unreadAt[link.position], intoSentence(index, to)] : []
   const misheard = edges.reduce((sum, edge) => sum + (edge <= MISHEARD_EDGE ? edge : 0), 0)
@@ -98,30 +108,43 @@ function readOn(link: Link, unmatched: number, passed: number): number {
 }
 
 /** A whole stretch misheard: all that tells is that about as much was said as was passed. */
-function readOnGarbled(unmatched: number, passed: number): number {
+function readOnGarbled({ looseness }: Link, unmatched: number, passed: number): number {
   if (unmatched === 0 || passed === 0) return Infinity
   const spread = Math.sqrt(Math.min(unmatched, passed))
   const drift = Math.abs(unmatched - passed) / spread
-  return TUNING.aside + TUNING.garbled * spread + TUNING.drift * drift
+  const cost = TUNING.garbled * spread + TUNING.drift * drift
+  return TUNING.aside + cost / (1 + TUNING.leniencyOfLoss * looseness)
 }
 
-/** Words that are not in the script, and then on from the same place. */
-function aside(index: ScriptIndex, { link, unmatched }: Gap, passed: number): number {
-  return wait(index, link, unmatched) + TUNING.dropped * passed
+/**
+ * Words that are not in the script, and then reading, of which `missed` tokens went unheard before
+ * the match. The reading mostly begins after a pause.
+ */
+function resume(index: ScriptIndex, gap: Gap, missed: number): number {
+  const { link, unmatched, sincePause, clarity } = gap
+  const from = (misheard: number): number =>
+    wait(index, link, unmatched - misheard) + readOn(link, misheard, missed)
+  const unbroken = from(Math.min(unmatched, missed)) + clarity * TUNING.noPause
+  return sincePause > unmatched ? unbroken : Math.min(unbroken, from(Math.max(0, sincePause)))
+}
+
+/** Jumps cost less for a reader who keeps making them. */
+function setOff(cost: number, lately: number): number {
+  return cost - TUNING.habit * Math.log(1 + lately)
 }
 
 function skip(index: ScriptIndex, gap: Gap): number {
-  const cost = TUNING.skip + travel(index, gap) + land(index, gap)
+  const cost = setOff(TUNING.skip, gap.link.skips) + travel(index, gap) + land(index, gap)
   return gap.sincePause === 0 && gap.unmatched === 0 ? Math.min(cost, DEAREST_OPENING) : cost
 }
 
 function repeat(index: ScriptIndex, gap: Gap): number {
-  return TUNING.repeat + travel(index, gap) + land(index, gap)
+  return setOff(TUNING.repeat, gap.link.repeats) + travel(index, gap) + land(index, gap)
 }
 
 /** Picking up where the last skip or repeat began, however far that is. */
-function comeBack(index: ScriptIndex, { link, to, unmatched }: Gap): number {
-  return TUNING.repeat + wait(index, link, unmatched) + TUNING.dropped * (to - link.left)
+function comeBack(index: ScriptIndex, gap: Gap): number {
+  return TUNING.repeat + resume(index, gap, gap.to - gap.link.left)
 }
 
 function travel({ script: { sentenceAt } }: ScriptIndex, { link, to }: Gap): number {
@@ -131,12 +154,9 @@ function travel({ script: { sentenceAt } }: ScriptIndex, { link, to }: Gap): num
 }
 
 /** A jump mostly lands on a sentence's first word, which may be misheard, and else on a clause's. */
-function land(index: ScriptIndex, { link, to, unmatched }: Gap): number {
-  const missed = intoSentence(index, to)
-  const misheard = Math.min(unmatched, missed)
-  const atStart = wait(index, link, unmatched - misheard) + readOn(link, misheard, missed)
-  const partWay = wait(index, link, unmatched) + TUNING.partWay * (index.opensClause[to] ? 0.5 : 1)
-  return Math.min(atStart, partWay)
+function land(index: ScriptIndex, gap: Gap): number {
+  const partWay = TUNING.partWay * (index.opensClause[gap.to] ? 0.5 : 1) + resume(index, gap, 0)
+  return Math.min(resume(index, gap, intoSentence(index, gap.to)), partWay)
 }
 
 function intoSentence(index: ScriptIndex, to: number): number {

@@ -23,7 +23,7 @@ const SETTLED_SUPPORT = 4
 export function scopeAround(links: Link[], heardCount: number): Scope {
   const [best] = links
   const centre = best.position
-  const isSearching = best.heardCount < heardCount || best.support < SETTLED_SUPPORT
+  const isSearching = !isSettled(best, heardCount)
   // A reader who paraphrases leaves few exact pairs to be found by, so the window grows instead.
   const to = centre + WINDOW_AHEAD + (isSearching ? TUNING.widening * best.looseness : 0)
   const from = centre - WINDOW_BEHIND
@@ -33,6 +33,11 @@ export function scopeAround(links: Link[], heardCount: number): Scope {
     .filter((start) => start >= 0 && isBeyond(start))
     .map((start) => ({ from: start, to: start + LEAD_WINDOW }))
   return { centre, window: { from, to }, leads, isSearching }
+}
+
+/** Whether the last of `heardCount` tokens was read in step, on a run too long to be chance. */
+export function isSettled(link: Link, heardCount: number): boolean {
+  return link.heardCount === heardCount && link.support >= SETTLED_SUPPORT
 }
 
 /** The items of an ordered list that start in the scope. */

@@ -38,7 +38,9 @@ export class Tracker {
     )
     const likely = ahead.find((link) => this.isLikelyAhead(link, links))
     const latest = links.find((link) => aligner.endOf(link) > 0)
-    const plain = ahead.find((link) => link === latest && this.meetsPlainRule(link, aligner))
+    const plain = ahead.find(
+      (link) => link === latest && this.meetsPlainRule(link, aligner, termHelp)
+    )
     const link = plain ?? likely ?? this.behind(links, termHelp)
     if (link) {
       if (link === plain && link !== links[0]) this.settledAt = link.heardCount
@@ -78,12 +80,13 @@ export class Tracker {
   }
 
   /** The spec's rule is the floor: a match in its window needs no odds if nothing speaks against it. */
-  private meetsPlainRule({ position }: Link, aligner: Aligner): boolean {
+  private meetsPlainRule({ position }: Link, aligner: Aligner, termHelp: TermHelp): boolean {
     const { sizeBefore } = this.index
-    return (
-      sizeBefore[position] - sizeBefore[this.position] <= WINDOW_AHEAD &&
-      aligner.isVerbatim(position, this.position)
-    )
+    if (sizeBefore[position] - sizeBefore[this.position] > WINDOW_AHEAD) return false
+    const from = aligner.verbatimFrom(position, this.position)
+    if (from === null) return false
+    const least = termHelp.overlapsTerm(from, position) ? MIN_MATCH_WITH_TERM : MIN_MATCH
+    return sizeBefore[position] - sizeBefore[from] >= least
   }
 
   /** The spec's threshold: four characters, three in a term, or a whole shorter sentence. */

@@ -6,57 +6,62 @@ import type { Unit } from './language'
  */
 export const TUNING = {
   /** A match is worth `rarity × ln(window ÷ its occurrences nearby)`. */
-  rarity: 0.711,
+  rarity: 0.621,
   /** A common token counts as `commonWeight ÷ (its rank + 25)` more occurrences. */
-  commonWeight: 693,
-  wordWeight: 1.76,
-  bySound: 1.78,
+  commonWeight: 793,
+  wordWeight: 1.77,
+  bySound: 1.32,
   /** A run of like sounds earns `phone` for each, and pays `nearSound` for each token. */
-  phone: 0.812,
-  nearSound: 1.6,
+  phone: 0.553,
+  nearSound: 1.78,
 
   /** Reading on: once for a gap, and then for each token in it. */
-  slip: 1.93,
-  misheard: 0.896,
-  inserted: 0.498,
-  dropped: 1.6,
+  slip: 1.75,
+  misheard: 1.19,
+  inserted: 0.614,
+  dropped: 2.22,
   /** A misheard stretch pays as an aside, for the root of its length, and as the lengths differ. */
-  garbled: 1.34,
-  drift: 0.77,
+  garbled: 2.09,
+  drift: 1.35,
 
   /** Slips cost less for a reader who keeps making them, such as one who paraphrases. */
-  leniency: 0.911,
-  leniencyOfLoss: 1.11,
-  /** How fast that is learnt. The first matches count as if this many had gone before. */
-  leniencyRate: 0.0458,
-  firstSamples: 4.71,
+  leniency: 2.8,
+  leniencyOfLoss: 2.15,
+  /** How fast that is learnt. It starts as if `firstSamples` matches had shown `firstLooseness`. */
+  leniencyRate: 0.0219,
+  firstSamples: 5.25,
+  firstLooseness: 0.209,
   /** The window grows by this many tokens for such a reader. */
-  widening: 1170,
+  widening: 1740,
 
   /** Speech that is not in the script costs this much at most, and more in mid-sentence. */
-  aside: 3.97,
-  interruption: 1.94,
+  aside: 3.09,
+  interruption: 1.57,
 
-  skip: 7.06,
-  repeat: 6.1,
-  distance: 0.756,
+  skip: 7.98,
+  repeat: 5.7,
+  /** Both cost `habit × ln(1 + how often they were made lately)` less. */
+  habit: 2.42,
+  distance: 0.791,
   /** Landing inside a sentence; half as much after a comma. */
-  partWay: 5.32,
+  partWay: 7.49,
+  /** Taking up the script without a pause, where pauses show clearly. */
+  noPause: 3.68,
 
   /** After stray words: near the place, for each token passed, and at most. */
-  nearDoubt: 0.794,
-  passedDoubt: 0.345,
-  farDoubt: 7.1,
+  nearDoubt: 1.09,
+  passedDoubt: 0.793,
+  farDoubt: 11.7,
   /** A token with this much evidence takes one off the doubt. */
-  proof: 2.39,
+  proof: 1.95,
   /** How soon doubt fades as a reader's looseness grows. */
-  trust: 143,
+  trust: 65.7,
   /** The looseness from which like sounds alone may move the place. */
-  nearLooseness: 0.411,
+  nearLooseness: 0.338,
 
   /** The odds that the place needs before it moves: `caution × ln(distance)`. */
-  caution: 1.17,
-  backCaution: 0.718,
+  caution: 0.616,
+  backCaution: 0.893,
 }
 
 /** A word says more than a syllable. */

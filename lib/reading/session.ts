@@ -179,11 +179,12 @@ export class ReadingSession {
     // Someone who has read to the end while filming may still fluff the last line and redo it.
     const isRead = this.state === 'finished' && this.finishedBy === 'end'
     if (mode === 'fixed' || (this.state !== 'running' && !isRead)) {
-      return this.place.follower.overhear(text)
+      return this.place.follower.overhear(text, this.now())
     }
     if (text !== this.heard) this.heardAt = this.now()
     this.heard = text
     this.place.hear(text, mode === 'sentence', {
+      nowMs: this.now(),
       takesCommands: spokenCommands,
       expectsLateWords: this.now() - this.pressedAt < LATE_WORDS_MS,
     })

@@ -1,9 +1,10 @@
 import type { Gap, Passage } from './gaps'
 import { partsHeardNumber, partsWrittenNumber } from './meaning'
 import { edgeAt, SENTENCE_EDGE } from './script-text'
-import { PAUSE_MS, type Heard } from './timing'
+import type { Heard } from './timing'
 import type { AlignedMatch } from '@/lib/follow/alignment'
 import type { ScriptIndex, Stretch } from '@/lib/follow/script-index'
+import { REST_MS } from '@/lib/speech/pace'
 
 /** A stretch whose place in the script is sure. It may be unfinished. With `renders`, it is shown as heard. */
 export type Anchor = Gap & { to: number; renders?: Stretch; mayGoOn?: boolean }
@@ -35,7 +36,7 @@ export function findAnchors(index: ScriptIndex, heard: Heard[], matches: Aligned
     for (let at = from; at <= to; at++) worth += WORTH[matches[at].kind]!
     const isSentence =
       worth >= 1 &&
-      heard[matches[from].heardFrom].restMs >= PAUSE_MS &&
+      heard[matches[from].heardFrom].restMs >= REST_MS &&
       edgeAt(index.script, matches[from].from) === SENTENCE_EDGE &&
       edgeAt(index.script, matches[to].to) === SENTENCE_EDGE
     if (worth < LEAST_WORTH && !isSentence) continue

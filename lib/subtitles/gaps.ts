@@ -8,10 +8,11 @@ import {
 } from './meaning'
 import { edgeAt, NO_EDGE, positionsFrom, SENTENCE_EDGE } from './script-text'
 import { scoreStarts } from './sounds'
-import { PAUSE_MS, type Heard } from './timing'
+import type { Heard } from './timing'
 import { WEIGHTS } from './weights'
 import type { Unit } from '@/lib/follow/language'
 import type { ScriptIndex, Stretch } from '@/lib/follow/script-index'
+import { REST_MS } from '@/lib/speech/pace'
 
 /**
  * Heard tokens, and the script's tokens that they stand for; null if they stay as heard. Those may
@@ -58,7 +59,7 @@ export function readGap(hearing: Hearing, gap: Gap): Passage[] {
 
   const pauseCost = (at: number): number => {
     if (partsHeardNumber(heard, at)) return IN_NUMBER
-    return (heard[at]?.restMs ?? PAUSE_MS) >= PAUSE_MS ? 0 : WEIGHTS.noPause
+    return (heard[at]?.restMs ?? REST_MS) >= REST_MS ? 0 : WEIGHTS.noPause
   }
   const edgeCost = (at: number): number => {
     if (partsWrittenNumber(index, at)) return IN_NUMBER
@@ -180,7 +181,7 @@ function meetingsOf(
     const fit = (count: number): number =>
       (forward[count][at] ?? -Infinity) +
       (backward[length - count]?.[positions.length - at] ?? -Infinity) +
-      Math.min(2, (heard[heardFrom + count]?.restMs ?? 0) / PAUSE_MS)
+      Math.min(2, (heard[heardFrom + count]?.restMs ?? 0) / REST_MS)
     let meeting = taken
     for (let count = taken + 1; count <= length; count++) {
       if (fit(count) > fit(meeting)) meeting = count

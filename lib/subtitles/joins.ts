@@ -1,8 +1,9 @@
 import { isHan, partGap } from './cuts'
 import { BRACKETS, CLAUSE_EDGE, edgeAt, marksAfter, NO_EDGE, SENTENCE_EDGE } from './script-text'
-import { PAUSE_MS, type Heard } from './timing'
+import type { Heard } from './timing'
 import type { Word } from './words'
 import { isOptional, type ParsedScript } from '@/lib/script/parse'
+import { REST_MS } from '@/lib/speech/pace'
 
 const UNSPOKEN = /[^\p{P}\p{Sc}\p{Sm}\s°℃℉]|[•◦▪*|~～]/gu
 const PLAIN = new Set(['', ' ', '，', '。', '、', ', ', '. '])
@@ -21,7 +22,7 @@ export function join(script: ParsedScript, before: Word | undefined, word: Word)
 
   const leaves = before.position < 0 ? NO_EDGE : edgeAt(script, before.position + 1)
   const enters = word.position < 0 ? NO_EDGE : edgeAt(script, word.position)
-  const hasPause = word.restMs >= PAUSE_MS
+  const hasPause = word.restMs >= REST_MS
   let trail = partGap(marksAfterWord(script, before))[0].trim()
   if (word.position < 0) trail ||= own
   else if (
@@ -58,10 +59,10 @@ export function joinAdded(
  */
 function runOn(before: Word | undefined, added: Word[], next: Heard | undefined): boolean {
   const [first, last] = [added[0], added[added.length - 1]]
-  if (!before || before.position < 0 || first.restMs >= PAUSE_MS || STOP.test(first.gap))
+  if (!before || before.position < 0 || first.restMs >= REST_MS || STOP.test(first.gap))
     return false
   const count = added.findIndex((word) => STOP.test(word.after)) + 1
-  const isOver = count > 0 || !next || next.restMs >= PAUSE_MS
+  const isOver = count > 0 || !next || next.restMs >= REST_MS
   if (!isOver || (count || added.length) > MAX_RUN_ON) return false
   const [own, lead] = partGap(first.gap)
   first.gap = spaced(before, own, first.text) + lead.trim()

@@ -8,12 +8,13 @@ import {
   type Progress,
   type Speech,
 } from './progress'
-import { measurePace, timeTokens, USUAL_PACE } from './timing'
+import { measurePace, timeTokens } from './timing'
 import { countBelow } from '@/lib/collections'
 import type { Alignment } from '@/lib/follow/alignment'
 import type { Stretch } from '@/lib/follow/script-index'
 import type { Cue } from '@/lib/model'
 import type { ReadingSession } from '@/lib/reading/session'
+import { USUAL_PACE } from '@/lib/speech/pace'
 import type { SpeechEvent } from '@/lib/speech/utterances'
 
 type SubtitlerOptions = {

@@ -1,6 +1,7 @@
 import type { Language, Unit } from '@/lib/follow/language'
 import type { Stretch } from '@/lib/follow/script-index'
 import type { Token } from '@/lib/script/tokens'
+import { beatsOf, msToSay, paceAfter, type Pace } from '@/lib/speech/pace'
 
 /** A token of an utterance. Its times are when it would have been said, had results no delay. */
 export type Heard = {
@@ -23,17 +24,6 @@ export type Heard = {
   restMs: number
 }
 
-/** Running sums of the time and the beats between results that followed each other closely. */
-type Pace = { ms: number; beats: number }
-
-export const USUAL_PACE: Pace = { ms: 2400, beats: 10 }
-
-/** A rest this long is the reader's, and no jitter in the results. */
-export const PAUSE_MS = 250
-
-const BEATS_PER_WORD = 1.4
-const PACE_MEMORY_BEATS = 30
-const RESTING_MS = 280
 const SLACK = 0.3
 const BETWEEN_UTTERANCES_MS = 1000
 
@@ -47,19 +37,13 @@ export function measurePace(
   { tokens, arrivals }: Arrived,
   { from, to }: Stretch
 ): Pace {
-  const kept = Math.min(1, PACE_MEMORY_BEATS / before.beats)
-  const pace = { ms: before.ms * kept, beats: before.beats * kept }
-  const msPerBeat = pace.ms / pace.beats
+  let pace = before
   let beats = 0
   let previous = arrivals[from - 1] ?? -Infinity
   for (let at = from; at < to; at++) {
     beats += beatsOf(tokens[at])
     if (arrivals[at + 1] === arrivals[at]) continue
-    const ms = arrivals[at] - previous
-    if (ms < beats * msPerBeat + RESTING_MS) {
-      pace.ms += ms
-      pace.beats += beats
-    }
+    pace = paceAfter(pace, arrivals[at] - previous, beats)
     previous = arrivals[at]
     beats = 0
   }
@@ -78,7 +62,7 @@ export function timeTokens(
     let beats = beatsOf(tokens[first])
     while (arrivals[end] === arrivals[first]) beats += beatsOf(tokens[end++])
     const arrival = Math.max(previous, timeOf(arrivals[first]))
-    const lasting = Math.min(arrival - previous, (beats * pace.ms) / pace.beats)
+    const lasting = Math.min(arrival - previous, msToSay(pace, beats))
     let startMs = arrival - lasting
     for (let at = first; at < end; at++) {
       const token = tokens[at]
@@ -102,8 +86,4 @@ export function timeTokens(
     previous = arrival
   }
   return heard
-}
-
-function beatsOf({ isWord }: Token): number {
-  return isWord ? BEATS_PER_WORD : 1
 }

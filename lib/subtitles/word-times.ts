@@ -1,7 +1,8 @@
 import { edgeAt, NO_EDGE } from './script-text'
-import { PAUSE_MS, type Heard } from './timing'
+import type { Heard } from './timing'
 import type { Word } from './words'
 import type { ParsedScript } from '@/lib/script/parse'
+import { REST_MS } from '@/lib/speech/pace'
 
 const UNHEARD_WORD_MS = 240
 const COMMA_MS = 300
@@ -61,7 +62,7 @@ export function allowForCommas(words: Word[]): void {
         words[earlier].startMs -= ms
         words[earlier].endMs -= ms
       }
-      words[first].restMs -= Math.min(ms, Math.max(0, words[first].restMs - PAUSE_MS))
+      words[first].restMs -= Math.min(ms, Math.max(0, words[first].restMs - REST_MS))
     }
   }
 }
