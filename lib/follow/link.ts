@@ -53,14 +53,11 @@ export function originAt(position: number, heardCount: number, reader?: Link | n
   }
 }
 
-/** The log odds that the reader is between two positions, both included. */
-export function oddsWithin(links: Link[], first: number, last: number): number {
-  let inside = 0
-  let outside = 0
+/** How likely the reader is to be between two positions, both included, where the best link is 1. */
+export function weightWithin(links: Link[], first: number, last: number): number {
+  let weight = 0
   for (const { odds, position } of links) {
-    const weight = Math.exp(odds - links[0].odds)
-    if (position >= first && position <= last) inside += weight
-    else outside += weight
+    if (position >= first && position <= last) weight += Math.exp(odds - links[0].odds)
   }
-  return Math.log(inside / outside)
+  return weight
 }

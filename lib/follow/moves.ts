@@ -84,7 +84,9 @@ export function doubtOf(index: ScriptIndex, gap: Gap, kind: Move['kind']): numbe
     const passed = passedOver(index, link.position, to)
     tokens = Math.min(tokens, TUNING.nearDoubt + TUNING.passedDoubt * passed)
   }
-  return (tokens * strays) / (1 + TUNING.trust * link.looseness ** 4)
+  // A few chance matches in talk before the reading look loose too, so looseness has to have lasted.
+  const shown = (link.looseness * link.samples) / (link.samples + TUNING.trustSamples)
+  return (tokens * strays) / (1 + TUNING.trust * shown ** 4)
 }
 
 /** Slips cost less for a reader who keeps making them, or whose recogniser does. */

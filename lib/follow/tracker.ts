@@ -1,5 +1,5 @@
 import type { Aligner } from './aligner'
-import { oddsWithin, type Link } from './link'
+import { weightWithin, type Link } from './link'
 import { WINDOW_AHEAD } from './scope'
 import type { ScriptIndex } from './script-index'
 import { sentenceToSay } from './sentence-to-say'
@@ -63,7 +63,10 @@ export class Tracker {
     const needed = TUNING.caution * Math.log(distance)
     const first = link.position - Math.min(LEEWAY, distance - 1)
     const likeliest = links.find(({ position }) => position >= first && position <= link.position)
-    return link === likeliest && oddsWithin(links, first, Infinity) >= needed
+    if (link !== likeliest) return false
+    return (
+      Math.log(weightWithin(links, first, Infinity) / weightWithin(links, 0, first - 1)) >= needed
+    )
   }
 
   /** A repeat, or reading on from before a false jump. A result that takes back a word is neither. */
@@ -74,8 +77,11 @@ export class Tracker {
       return null
     const { sentenceAt } = this.index.script
     const isNearby = sentenceAt[best.position] >= sentenceAt[this.position - 1] - 1
-    if (!isNearby && !this.isLongEnough(best, termHelp)) return null
-    const odds = oddsWithin(links, best.position - LEEWAY, best.position + LEEWAY)
+    if (!isNearby && best.match && !this.isLongEnough(best, termHelp)) return null
+    const there = weightWithin(links, best.position - LEEWAY, best.position + LEEWAY)
+    const odds = Math.log(
+      there / weightWithin(links, this.position - LEEWAY, this.position + 2 * LEEWAY)
+    )
     return odds >= TUNING.backCaution * Math.log(this.position - best.position) ? best : null
   }
 
