@@ -55,6 +55,11 @@ export function spellChinese(value: number): string[] {
   ]
 }
 
+/** The same, and in digits. */
+export function inChinese(value: number): string[] {
+  return [`${value}`, ...spellChinese(value)]
+}
+
 function cardinal(value: number): string {
   const units = Object.entries({ 億: 1e8, 萬: 1e4, 千: 1000, 百: 100, 十: 10 })
   const [name, unit] = units.find(([, size]) => value >= size) ?? ['', 1]

@@ -21,7 +21,7 @@ export class Coverage {
   /** Credits a match, and the gap before it if about that much was spoken but misheard. */
   add({ match, previous, inStep, heardCount }: Link): void {
     if (!match || !previous) return
-    const { requiredBefore } = this.index.script
+    const { requiredBefore, sentences, sentenceAt } = this.index.script
     const passed = requiredBefore[match.from] - requiredBefore[previous.position]
     const unmatched = heardCount - match.length - previous.heardCount
     const wasMisheard =
@@ -32,7 +32,10 @@ export class Coverage {
     for (let at = previous.position; at < match.from; at++) {
       this.credit[at] = Math.max(this.credit[at], gap)
     }
-    this.credit.fill(SPOKEN, match.from, match.to)
+    // Whatever was left out before it, words heard just before the match are the sentence's opening.
+    const opening = match.from - sentences[sentenceAt[match.from]].from
+    const isOpened = opening <= Math.min(unmatched, MAX_SWALLOWED)
+    this.credit.fill(SPOKEN, match.from - (isOpened ? opening : 0), match.to)
     this.furthest = Math.max(this.furthest, match.to)
   }
 

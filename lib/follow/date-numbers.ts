@@ -1,6 +1,6 @@
 import { toOrdinal, toWords, toWordsOrdinal } from 'number-to-words'
 import { joined } from './amount-numbers'
-import { parseChinese, spellChinese } from './chinese-numbers'
+import { inChinese, parseChinese } from './chinese-numbers'
 import { spellEnglish } from './english-numbers'
 
 /** Text to find, and the other ways in which a match may be heard. */
@@ -97,8 +97,4 @@ function chineseTimeAsDigits([, hour, rest]: string[]): string[] {
 
 function hoursOf(hour: string): number[] {
   return [Number(hour), Number(hour) % 12 || 12]
-}
-
-function inChinese(value: number): string[] {
-  return [`${value}`, ...spellChinese(value)]
 }

@@ -81,6 +81,8 @@ test.each([
   ['zh-HK', '28℃', '廿八度|攝氏28度'],
   ['en-US', '180°C', '180 degrees|one eighty degrees Celsius'],
   ['en-US', '90°', 'ninety degrees'],
+  ['zh-TW', '十六分之一', '1/16'],
+  ['zh-HK', '3/4', '四分之三|4分之3'],
   ['zh-TW', '千', '1,000'],
   ['zh-TW', '萬', '10000'],
 ])('in %s, all of %s may be heard as %s', (locale, written, heard) => {

@@ -1,6 +1,6 @@
 import { toOrdinal, toWords } from 'number-to-words'
-import { AMOUNT, amountOf, sayAmountInChinese, sayAmountInEnglish } from './amount-numbers'
-import { CHINESE_NUMBER, parseChinese } from './chinese-numbers'
+import { AMOUNT, amountOf, joined, sayAmountInChinese, sayAmountInEnglish } from './amount-numbers'
+import { CHINESE_NUMBER, inChinese, parseChinese } from './chinese-numbers'
 import { CHINESE_DATES, ENGLISH_DATES, type Rule } from './date-numbers'
 import { parseEnglish } from './english-numbers'
 import type { Locale } from '@/lib/model'
@@ -12,6 +12,8 @@ type Rewording = { from: number; to: number; texts: string[] }
 /** Bounds the index of a script that is all figures. Later ones are followed as written. */
 const MAX_TEXTS_PER_RULE = 20_000
 
+const FRACTION = /([二三四五六七八九十]{1,3})分之([一二三四五六七八九十]{1,3})/g
+
 const ENGLISH: Rule[] = [[AMOUNT, (match) => say(match, sayAmountInEnglish)], ...ENGLISH_DATES]
 const CHINESE: Rule[] = [
   [AMOUNT, (match) => say(match, sayAmountInChinese)],
@@ -19,6 +21,11 @@ const CHINESE: Rule[] = [
   [new RegExp(`${CHINESE_NUMBER.source}[蚊元塊块]`, 'g'), chineseAsDigits],
   // A model's number is often said in English, as in "iPhone fifteen".
   [/(?<=[A-Za-z] ?)\d{1,2}(?![\d.,])/g, ([digits]) => [toWords(digits)]],
+  [FRACTION, ([, parts, count]) => [`${parseChinese(count)}/${parseChinese(parts)}`]],
+  [
+    /\b(\d{1,3})\/(\d{1,3})\b/g,
+    ([, count, parts]) => joined(inChinese(+parts), ['分之'], inChinese(+count)),
+  ],
   ...CHINESE_DATES,
 ]
 

@@ -9,9 +9,6 @@ import { REST_MS } from '@/lib/speech/pace'
 /** A stretch whose place in the script is sure. It may be unfinished. With `renders`, it is shown as heard. */
 export type Anchor = Gap & { to: number; renders?: Stretch; mayGoOn?: boolean }
 
-/** Running counts of the tokens read from the script, and of those misheard. */
-export type Tally = { read: number; misheard: number }
-
 const WORTH: Partial<Record<AlignedMatch['kind'], number>> = {
   exact: 1,
   sound: 0.5,
@@ -19,7 +16,6 @@ const WORTH: Partial<Record<AlignedMatch['kind'], number>> = {
   corrected: 2,
 }
 const LEAST_WORTH = 2
-const TALLY_MEMORY = 200
 
 /** Joins the follower's matches into unbroken runs, and keeps those too long to be chance. */
 export function findAnchors(index: ScriptIndex, heard: Heard[], matches: AlignedMatch[]): Anchor[] {
@@ -33,7 +29,7 @@ export function findAnchors(index: ScriptIndex, heard: Heard[], matches: Aligned
     while (from <= to && cutsNumber(matches[from].heardFrom, matches[from].from)) from++
     while (from <= to && cutsNumber(matches[to].heardTo, matches[to].to)) to--
     let worth = 0
-    for (let at = from; at <= to; at++) worth += WORTH[matches[at].kind]!
+    for (let at = from; at <= to; at++) worth += worthOf(matches[at])
     const isSentence =
       worth >= 1 &&
       heard[matches[from].heardFrom].restMs >= REST_MS &&
@@ -59,18 +55,8 @@ export function passageOf({ heardFrom, heardTo, from, to, renders }: Anchor): Pa
   return { heardFrom, heardTo, positions }
 }
 
-/** Between matches, about as much heard as written is taken for mishearing. */
-export function tallyMatches({ read, misheard }: Tally, matches: AlignedMatch[]): Tally {
-  const kept = Math.min(1, TALLY_MEMORY / read)
-  const tally = { read: read * kept, misheard: misheard * kept }
-  matches.forEach(({ heardFrom, heardTo, from, kind }, at) => {
-    const said = at === 0 ? 0 : heardFrom - matches[at - 1].heardTo
-    const written = at === 0 ? 0 : from - matches[at - 1].to
-    const gap = Math.abs(said - written) <= 1 + written / 3 ? Math.max(said, written) : 0
-    tally.read += gap + heardTo - heardFrom
-    tally.misheard += gap + (kind === 'sound' || !WORTH[kind] ? heardTo - heardFrom : 0)
-  })
-  return tally
+function worthOf({ kind, heardFrom, heardTo, from, to }: AlignedMatch): number {
+  return WORTH[kind]! * (kind === 'exact' ? Math.min(heardTo - heardFrom, to - from) : 1)
 }
 
 function isOneForOne({ heardFrom, heardTo, from, to }: AlignedMatch): boolean {

@@ -31,14 +31,15 @@ export type Passage = {
  */
 export type Gap = { heardFrom: number; heardTo: number; from: number; to: number | null }
 
-/** `noise` is the share of words that the recogniser has been mishearing. */
-export type Hearing = { index: ScriptIndex; heard: Heard[]; noise: number }
+/** `noise` and `fidelity` are what the tally says of the recogniser and of the reader. */
+export type Hearing = { index: ScriptIndex; heard: Heard[]; noise: number; fidelity: number }
 
 /** So many tokens of the gap are the script's, read on from one end or up to the other. */
 type Reach = { heard: number; written: number; score: number }
 
 const MAX_TOKENS = 40
 const MAX_DROPPED = 4
+const UNPROVEN_TOKENS = 8
 const IN_NUMBER = 20
 /** Past this share of misheard words, one stray "no" or "two" is no evidence of anything. */
 const UNRELIABLE = 0.4
@@ -75,12 +76,18 @@ export function readGap(hearing: Hearing, gap: Gap): Passage[] {
   // How many tokens the script has between the two ends; below zero when the reader went back.
   const between = to === null ? Infinity : to < from ? to - from : countBefore(ahead, to, room)
   let best = { head: heads[0], tail: tails[0], score: -Infinity }
+  // Last words after a pause have only their sounds to speak for them.
+  const standsAlone = to === null && heard[heardFrom].opens
   for (const head of heads) {
+    if (standsAlone && forward[head.heard][head.written] < 0) continue
     for (const tail of tails) {
       const own = length - head.heard - tail.heard
       if (own < 0) break
       const unsaid = to === null ? 0 : between - head.written - tail.written
-      const total = head.score + tail.score - strayingCost(own, unsaid, noise)
+      const unproven = to === null ? head.written - UNPROVEN_TOKENS : Math.min(0, between) - unsaid
+      const isLone = own === 1 && unsaid !== 0 && !heard[heardFrom + head.heard].unit.isWord
+      const cost = strayingCost(own, unsaid, noise) + unprovenCost(unproven, noise)
+      const total = head.score + tail.score - cost - (isLone ? WEIGHTS.loneCharacter : 0)
       if (total > best.score) best = { head, tail, score: total }
     }
   }
@@ -107,7 +114,11 @@ export function isChanged({ index, heard, noise }: Hearing, passage: Passage): b
     next: heard[heardTo]?.unit,
   }
   const units = positions.map((at) => index.units[at])
-  return changesMeaning(said, { units, next: index.units[positions[positions.length - 1] + 1] })
+  return changesMeaning(
+    said,
+    { units, next: index.units[positions[positions.length - 1] + 1] },
+    noise
+  )
 }
 
 /** What was heard wins where the meaning hangs on it: up to the nearest words that both sides have. */
@@ -158,6 +169,11 @@ function strayingCost(own: number, unsaid: number, noise: number): number {
   const { adding, skipping, rewording, repeating, doubt } = WEIGHTS
   const cost = unsaid < 0 ? repeating : own === 0 ? skipping : unsaid === 0 ? adding : rewording
   return cost + doubt * noise + (unsaid === 1 ? WEIGHTS.skippingOne : 0)
+}
+
+/** A poor recogniser's asides pass for any text, so script that no later match bears out costs more. */
+function unprovenCost(tokens: number, noise: number): number {
+  return WEIGHTS.unproven * noise ** 2 * Math.max(0, tokens)
 }
 
 function countBefore(positions: number[], limit: number, room: number): number {

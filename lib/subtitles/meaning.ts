@@ -1,5 +1,5 @@
 import { edgeAt, NO_EDGE } from './script-text'
-import { likeness } from './sounds'
+import { likeness, scoreStarts } from './sounds'
 import type { Heard } from './timing'
 import type { Unit } from '@/lib/follow/language'
 import type { ScriptIndex } from '@/lib/follow/script-index'
@@ -20,6 +20,8 @@ const NO_NEGATION = /^(?:唔该|不[过然如断论但少错]|无[论线]|非[�
 const ARTICLES = ['一', 'one']
 const NEGATION = 'not'
 const SOUNDS_ALIKE = 0.5
+const GARBLED_TOKENS = 4
+const GARBLED_SCORE = -2
 
 const MEANINGS = new Map<string, string>([
   ...`${FIGURES} ${DAYS}`.split(/\s+/).map((key): [string, string] => [key, key]),
@@ -31,10 +33,12 @@ const FIGURE_KEYS = new Set(FIGURES.split(/\s+/))
 export type Side = { units: Unit[]; next: Unit | undefined }
 
 /** Whether a figure, a day or a "not" is on one side only, and nothing on the other sounds like it. */
-export function changesMeaning(heard: Side, written: Side): boolean {
+export function changesMeaning(heard: Side, written: Side, noise: number): boolean {
   const [said, meant] = [weightyIn(heard), weightyIn(written)]
   const all = [...said, ...meant]
   if (all.length === 0 || (all.length === 1 && ARTICLES.includes(all[0].meaning))) return false
+  if ((said.length === 0 || meant.length === 0) && isGarbled(heard.units, written.units, noise))
+    return false
   const missing = [...meant]
   const added = said.filter(({ meaning }) => {
     const at = missing.findIndex((other) => other.meaning === meaning)
@@ -44,6 +48,15 @@ export function changesMeaning(heard: Side, written: Side): boolean {
     added.some(({ unit }) => !passesFor(unit, missing, leftOver(written, meant, heard))) ||
     missing.some(({ unit }) => !passesFor(unit, added, leftOver(heard, said, written)))
   )
+}
+
+/** Several words that sound like the script's as a whole, as "I'm the" may for "armed with". */
+function isGarbled(said: Unit[], written: Unit[], noise: number): boolean {
+  const unshared = (units: Unit[], others: Unit[]): number =>
+    units.filter(({ key }) => others.every((other) => other.key !== key)).length
+  const [added, lost] = [unshared(said, written), unshared(written, said)]
+  if (added === 0 || lost === 0 || added + lost < GARBLED_TOKENS) return false
+  return scoreStarts(said, written, noise, false)[said.length]?.[written.length] >= GARBLED_SCORE
 }
 
 /** A side's ordinary words that the other side lacks. */

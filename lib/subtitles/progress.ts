@@ -1,8 +1,8 @@
-import { tallyMatches, type Tally } from './anchors'
 import type { Delay } from './delay'
 import type { Hearing, Passage } from './gaps'
 import { makeLines, type Line } from './lines'
 import { markRepeats } from './repeats'
+import { fidelityOf, FIRST_TALLY, noiseOf, tallyMatches, type Tally } from './tally'
 import type { Heard } from './timing'
 import { chooseWording } from './wording'
 import { spellWords, type Spelling, type Word } from './words'
@@ -37,10 +37,8 @@ export type Speech = {
   isSettled: boolean
 }
 
-/** A good recogniser's share of misheard words, until this one has shown its own. */
-const USUAL_TALLY: Tally = { read: 20, misheard: 2 }
 const KEPT_LINES = 32
-const MAX_OPEN_TOKENS = 30
+const MAX_OPEN_TOKENS = 60
 
 export function startProgress(notBeforeMs: number): Progress {
   const unheard = { lines: [], cuesBefore: 0, open: [], openWords: 0 }
@@ -49,7 +47,7 @@ export function startProgress(notBeforeMs: number): Progress {
     notBeforeMs,
     position: null,
     furthest: -1,
-    tally: USUAL_TALLY,
+    tally: FIRST_TALLY,
   }
 }
 
@@ -62,8 +60,13 @@ export function advance(before: Progress, speech: Speech, delay: Delay): Progres
   const matches = speech.matches
     .filter(({ heardFrom }) => heardFrom >= -carried.length)
     .map((match) => (carried.length === 0 ? match : moved(match, carried.length)))
-  const tally = tallyMatches(before.tally, matches)
-  const hearing: Hearing = { index, heard, noise: tally.misheard / tally.read }
+  const tally = tallyMatches(index, before.tally, matches)
+  const hearing: Hearing = {
+    index,
+    heard,
+    noise: noiseOf(tally),
+    fidelity: fidelityOf(before.tally),
+  }
   const command: Passage[] = [{ heardFrom: 0, heardTo: heard.length, positions: null }]
   const wording = isCommand
     ? { settled: command, open: [], settledAt: position, reachedAt: position }
@@ -100,7 +103,9 @@ export function advance(before: Progress, speech: Speech, delay: Delay): Progres
 /** Lets go of the cues that are too far back to change again. They must have been written. */
 export function withoutOldLines(progress: Progress): Progress {
   const { lines, cuesBefore } = progress
-  const count = lines.length - KEPT_LINES
+  let settled = lines.length
+  for (let open = progress.openWords; open > 0;) open -= lines[--settled].words.length
+  const count = settled - KEPT_LINES
   if (count <= 0) return progress
   const notBeforeMs = lines[count - 1].cue.endMs
   return { ...progress, lines: lines.slice(count), cuesBefore: cuesBefore + count, notBeforeMs }

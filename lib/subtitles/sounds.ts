@@ -26,6 +26,15 @@ const FAMILY = new Uint8Array(128)
 FAMILIES.forEach((letters, at) => {
   for (const letter of letters) FAMILY[letter.charCodeAt(0)] = at + 1
 })
+/** Consonants that differ only in voice, breath or where the nose is shut. */
+const TWIN = new Uint8Array(128)
+for (const [one, other] of ['bp', 'dt', 'gk', 'fv', 'zc', 'sS', 'mn']) {
+  TWIN[one.charCodeAt(0)] = other.charCodeAt(0)
+  TWIN[other.charCodeAt(0)] = one.charCodeAt(0)
+}
+/** Sounds that come and go with an accent or a hurry. */
+const FAINT = new Uint8Array(128)
+for (const letter of 'aeiouywhr') FAINT[letter.charCodeAt(0)] = 1
 /** How far the two sides may drift apart, in letters, and how low a score may sink. */
 const BAND = 12
 const HOPELESS = -9
@@ -45,20 +54,25 @@ export function scoreStarts(
 ): number[][] {
   if (script.length === 0) return [[0]]
   const leniency = WEIGHTS.leniency * noise ** 2
-  const { same } = WEIGHTS
-  const extra = WEIGHTS.extra + leniency / 2
-  const missing = WEIGHTS.missing + leniency / 2
+  const lone = (weight: number, code: number): number =>
+    weight + leniency / 2 + (FAINT[code] ? WEIGHTS.faint : 0)
+  const twin = WEIGHTS.twin + leniency
   const unlike = WEIGHTS.unlike + leniency
   // An aside is soon hopeless, so the script is spelled only as far as the band has come.
   const letters: number[] = []
+  const missing: number[] = []
   const ends = [0]
   const row = [0]
+  let allMissing = 0
   function spellUpTo(count: number): void {
     for (let at = ends.length - 1; letters.length < count && at < script.length; at++) {
       const sound = soundOf(script[at], said[at])
       for (let letter = 0; letter < sound.length; letter++) {
-        letters.push(sound.charCodeAt(isBackward ? sound.length - 1 - letter : letter))
-        row.push(letters.length <= BAND ? letters.length * missing : -Infinity)
+        const code = sound.charCodeAt(isBackward ? sound.length - 1 - letter : letter)
+        letters.push(code)
+        missing.push(lone(WEIGHTS.missing, code))
+        allMissing += missing[missing.length - 1]
+        row.push(letters.length <= BAND ? allMissing : -Infinity)
       }
       ends.push(letters.length)
     }
@@ -73,6 +87,8 @@ export function scoreStarts(
     for (let letter = 0; letter < sound.length; letter++) {
       const code = sound.charCodeAt(isBackward ? sound.length - 1 - letter : letter)
       const family = FAMILY[code] || -1
+      const extra = lone(WEIGHTS.extra, code)
+      const same = family === VOWELS ? WEIGHTS.sameVowel : WEIGHTS.sameConsonant
       const like = (family === VOWELS ? WEIGHTS.otherVowel : WEIGHTS.likeConsonant) + leniency
       const first = Math.max(0, ++count - BAND - 1)
       const last = Math.min(letters.length, count + BAND)
@@ -82,9 +98,10 @@ export function scoreStarts(
       best = left
       for (let at = first + 1; at <= last; at++) {
         const other = letters[at - 1]
-        const paired = diagonal + (other === code ? same : FAMILY[other] === family ? like : unlike)
+        const near = other === TWIN[code] ? twin : FAMILY[other] === family ? like : unlike
+        const paired = diagonal + (other === code ? same : near)
         diagonal = row[at]
-        left += missing
+        left += missing[at - 1]
         if (paired > left) left = paired
         if (diagonal + extra > left) left = diagonal + extra
         if (left > best) best = left

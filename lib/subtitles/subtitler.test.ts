@@ -293,6 +293,12 @@ test('whatever is heard, cues keep to the limits, never overlap or flash, and lo
   )
 })
 
+test('an aside of many short utterances is shown once', () => {
+  const aside = Array.from({ length: 50 }, (_, at) => ['hmm', 'oops'][at % 2])
+  const cues = shown(REVIEW, ['welcome back', ...aside])
+  expect(normalize(cues.join(''))).toBe(normalize(`welcome back${aside.join('')}`))
+})
+
 test('a straight reading gives the script itself, wherever its utterances end', () => {
   fc.assert(
     fc.property(

@@ -25,6 +25,7 @@ const MARK_NAMES: Record<string, RegExp> = {
   '%': /^(?:percent)$/,
   '-': /^(?:dash|minus|to|至|到)$/,
   ':': /^(?:點|点)$/,
+  '=': /^(?:equals?|等|於|于)$/,
   $: /^(?:dollars?|蚊|元|塊|块)$/,
 }
 
@@ -41,7 +42,7 @@ export function chooseWording(hearing: Hearing, matches: AlignedMatch[], from: n
   for (const anchor of [...anchors, null]) {
     const heardTo = anchor?.heardFrom ?? heard.length
     const gap = { heardFrom: last.heardTo, heardTo, from: last.to, to: anchor?.from ?? null }
-    if (heardTo > gap.heardFrom || gap.from !== gap.to) {
+    if (heardTo > gap.heardFrom || (anchor && gap.from !== gap.to)) {
       passages.push(...(readsMarksOut(hearing, gap) ?? readGap(hearing, gap)))
     }
     if (!anchor) break
