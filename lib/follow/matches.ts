@@ -1,4 +1,4 @@
-import { habitualUses, worthOf } from './evidence'
+import { worthOf } from './evidence'
 import type { Unit } from './language'
 import type { Link } from './link'
 import { findNearSounds } from './near-sounds'
@@ -43,8 +43,7 @@ export function findMatches(
 
 function search(index: ScriptIndex, corrections: Wordings, heard: Unit[], scope: Scope): Match[] {
   const unit = heard[heard.length - 1]
-  const habitual = TUNING.habitual * habitualUses(heard)
-  const worth = (occurrences: number): number => worthOf(unit, occurrences + habitual)
+  const worth = (occurrences: number): number => worthOf(unit, occurrences)
   const matches: Match[] = []
   const near = (starts: number[] | undefined): number[] => within(scope, starts, (start) => start)
 

@@ -21,6 +21,7 @@ export type Gap = {
 const LONG_SENTENCE = 50
 /** A skip that opens an utterance stays among the chains, for the spec's plain rule to see. */
 const DEAREST_OPENING = 8.5
+const CHEAPEST_JUMP = 1
 export const SAME_PLACE = 3
 export const STRAY_TOKENS = 4
 const RETAKE_DOUBT = 3
@@ -130,9 +131,9 @@ function resume(index: ScriptIndex, gap: Gap, missed: number): number {
   return sincePause > unmatched ? unbroken : Math.min(unbroken, from(Math.max(0, sincePause)))
 }
 
-/** Jumps cost less for a reader who keeps making them. */
+/** Jumps cost less for a reader who keeps making them, but always more than reading on. */
 function setOff(cost: number, lately: number): number {
-  return cost - TUNING.habit * Math.log(1 + lately)
+  return Math.max(CHEAPEST_JUMP, cost - TUNING.habit * Math.log(1 + lately))
 }
 
 function skip(index: ScriptIndex, gap: Gap): number {

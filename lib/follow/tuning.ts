@@ -6,11 +6,9 @@ import type { Unit } from './language'
  */
 export const TUNING = {
   /** A match is worth `rarity × ln(window ÷ its occurrences nearby)`. */
-  rarity: 0.677,
+  rarity: 0.66,
   /** A common token counts as `commonWeight ÷ (its rank + 25)` more occurrences. */
   commonWeight: 862,
-  /** And as `habitual` more for each time that the reader has used it lately. */
-  habitual: 6.25,
   wordWeight: 1.65,
   bySound: 1.65,
   /** A run of like sounds earns `phone` for each, and pays `nearSound` for each token. */

@@ -20,6 +20,23 @@ test('elapsed time leaves out pauses and stops at Finish', () => {
   expect([session.elapsedMs(), session.snapshot().state]).toEqual([3000, 'finished'])
 })
 
+test('after very many retakes, a line that the script has twice is read on through', () => {
+  const body = '今日教大家沖奶茶。一齊加油啦。一齊加油啦。多謝收睇。'
+  const { session, clock } = read(body)
+  const say = (text) => {
+    for (let count = 1; count <= text.length; count++) {
+      clock.now += 240
+      session.partial(text.slice(0, count))
+    }
+    session.final(text)
+    clock.now += 1000
+  }
+  for (let take = 0; take < 60; take++) say('今日教大家沖奶茶')
+  say('一齊加油啦')
+  say('一齊加油啦')
+  expect(session.snapshot().view).toBeGreaterThanOrEqual(body.lastIndexOf('啦') + 1)
+})
+
 test('fixed scroll moves at its speed, stops on Pause and finishes at the end', () => {
   const { session, clock, readSoFar } = read('搭𨋢上去。再轉左。', { mode: 'fixed' })
   clock.now = 1200
