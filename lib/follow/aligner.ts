@@ -123,8 +123,8 @@ export class Aligner {
     const count = this.transcript.tokens.length
     if (tokens.length <= count) return
     const [best] = this.linksAfter(count)
-    const reading = isSettled(best, this.heardCount) ? best : null
-    const hasPaused = this.pauses.hear(tokens.slice(count), nowMs, count === 0, reading)
+    const position = isSettled(best, this.heardCount) ? best.position : null
+    const hasPaused = this.pauses.hear(tokens.slice(count), nowMs, count === 0, position)
     const pause = { heardCount: this.heardCount, clarity: this.pauses.clarity }
     this.lastPauses.length = tokens.length
     this.lastPauses.fill(hasPaused ? pause : this.lastPauses[count - 1], count)

@@ -1,7 +1,6 @@
 import * as fc from 'fast-check'
 import { Pauses } from './pauses'
 import { indexScript } from './script-index'
-import { originAt } from './link'
 import { parseScript } from '@/lib/script/parse'
 import { tokenize } from '@/lib/script/tokens'
 import { read } from '@/test/read'
@@ -16,7 +15,7 @@ function hear(pauses, msPerBeat, restMs) {
   const tokens = tokenize(TEA)
   return tokens.flatMap((token, at) => {
     nowMs += msPerBeat + (index.unreadAt[at] === 0 ? restMs : 0)
-    return pauses.hear([token], nowMs, at === 0, originAt(at, at)) ? [at] : []
+    return pauses.hear([token], nowMs, at === 0, at) ? [at] : []
   })
 }
 

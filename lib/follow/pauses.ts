@@ -1,4 +1,3 @@
-import type { Link } from './link'
 import type { ScriptIndex } from './script-index'
 import type { Token } from '@/lib/script/tokens'
 import { beatsOf, isAfterRest, paceAfter, USUAL_PACE } from '@/lib/speech/pace'
@@ -25,14 +24,14 @@ export class Pauses {
     return Math.max(0, this.atSentenceEnds.mean - this.inClauses.mean)
   }
 
-  /** Whether a pause came before these new tokens. `reading` is where the reader was, if that is sure. */
-  hear(added: Token[], nowMs: number, opensUtterance: boolean, reading: Link | null): boolean {
+  /** Whether a pause came before these new tokens. `position` is where the reader was, if that is sure. */
+  hear(added: Token[], nowMs: number, opensUtterance: boolean, position: number | null): boolean {
     const beats = added.reduce((sum, token) => sum + beatsOf(token), 0)
     const ms = nowMs - this.grewAt
     const hasPaused = opensUtterance || isAfterRest(this.pace, ms, beats)
     this.grewAt = nowMs
     this.pace = paceAfter(this.pace, ms, beats)
-    const share = reading && this.shareAt(reading.position)
+    const share = position === null ? null : this.shareAt(position)
     if (share) share.mean += (Number(hasPaused) - share.mean) / Math.min(MEMORY, ++share.count)
     return hasPaused
   }

@@ -37,8 +37,7 @@ export function changesMeaning(heard: Side, written: Side, noise: number): boole
   const [said, meant] = [weightyIn(heard), weightyIn(written)]
   const all = [...said, ...meant]
   if (all.length === 0 || (all.length === 1 && ARTICLES.includes(all[0].meaning))) return false
-  if ((said.length === 0 || meant.length === 0) && isGarbled(heard.units, written.units, noise))
-    return false
+  if ((said.length === 0 || meant.length === 0) && isGarbled(heard, written, noise)) return false
   const missing = [...meant]
   const added = said.filter(({ meaning }) => {
     const at = missing.findIndex((other) => other.meaning === meaning)
@@ -51,12 +50,11 @@ export function changesMeaning(heard: Side, written: Side, noise: number): boole
 }
 
 /** Several words that sound like the script's as a whole, as "I'm the" may for "armed with". */
-function isGarbled(said: Unit[], written: Unit[], noise: number): boolean {
-  const unshared = (units: Unit[], others: Unit[]): number =>
-    units.filter(({ key }) => others.every((other) => other.key !== key)).length
-  const [added, lost] = [unshared(said, written), unshared(written, said)]
+function isGarbled(heard: Side, written: Side, noise: number): boolean {
+  const [added, lost] = [leftOver(heard, [], written).length, leftOver(written, [], heard).length]
   if (added === 0 || lost === 0 || added + lost < GARBLED_TOKENS) return false
-  return scoreStarts(said, written, noise, false)[said.length]?.[written.length] >= GARBLED_SCORE
+  const scores = scoreStarts(heard.units, written.units, noise, false)
+  return scores[heard.units.length]?.[written.units.length] >= GARBLED_SCORE
 }
 
 /** A side's ordinary words that the other side lacks. */
